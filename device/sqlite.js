@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 const NAME = 'library.db';
 
@@ -18,3 +18,5 @@ export async function connect() {
     close: () => database.closeAsync(),
   };
 }
+
+export const deleteDatabase = () => deleteDatabaseAsync(NAME);

@@ -10,16 +10,17 @@ const PRAGMAS = `
   PRAGMA cache_size = -32768;
 `;
 
+const toParameter = (value) => (Array.isArray(value) ? JSON.stringify(value) : (value ?? null));
+
 /**
  * Opens the library on a connection from `device/sqlite`. Jobs take turns, because a query
- * made during another job's transaction would become part of it.
+ * made during another job's transaction would become part of it. An array parameter arrives in
+ * SQL as JSON, for `json_each`.
  */
 export async function openDatabase(connection) {
-  const sql = {
-    script: connection.script,
-    all: (statement, ...params) => connection.query(statement, params),
-    one: async (statement, ...params) => (await connection.query(statement, params))[0] ?? null,
-  };
+  const all = (statement, ...params) => connection.query(statement, params.map(toParameter));
+  const one = async (...query) => (await all(...query))[0] ?? null;
+  const sql = { script: connection.script, all, one };
   let lastJob = Promise.resolve();
 
   function read(job) {
@@ -42,7 +43,14 @@ export async function openDatabase(connection) {
       }
     });
 
-  await sql.script(PRAGMAS);
-  await migrate({ read, write });
-  return { read, write };
+  const close = () => read(connection.close);
+
+  try {
+    await sql.script(PRAGMAS);
+    await migrate({ read, write });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { read, write, close };
 }

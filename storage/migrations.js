@@ -21,12 +21,12 @@ const MIGRATIONS = [
     locked INTEGER NOT NULL DEFAULT 0,
     ocrStatus TEXT NOT NULL DEFAULT 'pending'
       CHECK (ocrStatus IN ('pending', 'processing', 'done', 'none', 'failed')),
-    ocrAttempts INTEGER NOT NULL DEFAULT 0
+    ocrStarts INTEGER NOT NULL DEFAULT 0
   );
   CREATE UNIQUE INDEX photosByVisibility ON photos (locked, seq);
   CREATE INDEX favouritePhotos ON photos (locked, seq) WHERE favourite = 1;
   CREATE INDEX scannedPhotos ON photos (locked, seq) WHERE source = 'scan';
-  CREATE INDEX photosByStatus ON photos (ocrStatus, locked, seq);
+  CREATE INDEX photosByStatus ON photos (ocrStatus, seq, locked);
   CREATE INDEX photosByAsset ON photos (originalAssetId) WHERE originalAssetId IS NOT NULL;
   CREATE INDEX photosByHash ON photos (contentHash) WHERE contentHash IS NOT NULL;
 
@@ -55,6 +55,8 @@ const MIGRATIONS = [
     FOREIGN KEY (locked, seq) REFERENCES photos (locked, seq) ON UPDATE CASCADE ON DELETE CASCADE
   ) WITHOUT ROWID;
   CREATE INDEX tagsByPhoto ON photoTags (locked, seq);
+
+  CREATE TABLE looseFiles (name TEXT PRIMARY KEY) WITHOUT ROWID;
 
   CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
   ${SEARCH_TABLES_V1}

@@ -1,0 +1,5 @@
+import { openSettings, openURL } from 'expo-linking';
+
+export const openLink = (url) => openURL(url);
+
+export const openSystemSettings = () => openSettings();
