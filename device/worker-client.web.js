@@ -1,29 +1,35 @@
 import { wrap } from 'comlink';
 
-function start(name, onDeath) {
-  const url = new URL(`engines/${name}.worker.js`, document.baseURI);
-  const worker = new Worker(url, { type: 'module' });
+/**
+ * Calls into `device/workers/<name>.worker.js`. The worker starts on first need, and again after a
+ * crash or `stop()`, both of which reject the calls that were waiting.
+ */
+export function callWorker(name) {
   const waiting = new Set();
-  worker.onerror = (event) => {
-    worker.terminate();
-    onDeath();
-    waiting.forEach((reject) => reject(new Error(event.message ?? `${url} did not load`)));
-  };
-  const remote = wrap(worker);
-  return (method, args) =>
-    new Promise((resolve, reject) => {
+  let worker = null;
+  let remote = null;
+
+  function stop(reason = 'The worker was stopped') {
+    worker?.terminate();
+    worker = null;
+    waiting.forEach((reject) => reject(new Error(reason)));
+    waiting.clear();
+  }
+
+  function call(method, ...args) {
+    if (!worker) {
+      const url = new URL(`engines/${name}.worker.js`, document.baseURI);
+      worker = new Worker(url, { type: 'module' });
+      worker.onerror = (event) => stop(event.message ?? `${url} did not load`);
+      remote = wrap(worker);
+    }
+    return new Promise((resolve, reject) => {
       waiting.add(reject);
       remote[method](...args)
         .then(resolve, reject)
         .finally(() => waiting.delete(reject));
     });
-}
+  }
 
-/** Calls into `device/workers/<name>.worker.js`, which starts on first need and after a crash. */
-export function callWorker(name) {
-  let call = null;
-  return (method, ...args) => {
-    call ??= start(name, () => (call = null));
-    return call(method, args);
-  };
+  return Object.assign(call, { stop });
 }

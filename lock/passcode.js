@@ -1,3 +1,4 @@
+import { confirmWithBiometrics } from '../device/biometrics';
 import { newSalt, sha256 } from '../device/crypto';
 import { eraseSecret, readSecret, writeSecret } from '../device/secrets';
 import { Refusal } from '../photos/failures';
@@ -38,6 +39,12 @@ export async function checkPasscode(library, code) {
   const isRight = (await sha256(salt + code)) === passcodeHash;
   if (isRight) await library.saveSettings(NO_FAILURES);
   return isRight;
+}
+
+/** A failed, cancelled or broken check is simply false, which leaves the passcode. */
+export async function checkBiometrics(library) {
+  if (!library.settings.biometricEnabled) return false;
+  return confirmWithBiometrics('Unlock your photos').catch(() => false);
 }
 
 export async function correctBlockForClock(library) {

@@ -4,6 +4,9 @@ import { selectPhotos, selectTexts, selectTiles, sumPhotoBytes } from '../storag
 import { countUnread } from '../storage/reading';
 import { selectTagsOf } from '../storage/tags';
 
+export const OPEN_PHOTOS = { locked: false };
+export const LOCKED_PHOTOS = { locked: true };
+
 /** The `seq` of every photo in the album, newest first. */
 export const loadAlbum = ({ database }, scope) => database.read((sql) => selectAlbum(sql, scope));
 

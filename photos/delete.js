@@ -1,5 +1,4 @@
 import { forgetShownPictures } from '../device/pictures';
-import { unindexPhotos } from '../search/indexing';
 import { markLoose } from '../storage/loose-files';
 import { deletePhotoRows } from '../storage/photos';
 import { clearLooseFiles } from './loose-files';
@@ -16,7 +15,6 @@ export async function deletePhotos(library, seqs, onProgress) {
     for (let done = 0; done < seqs.length; done += batchSize) {
       const batch = seqs.slice(done, done + batchSize);
       const files = await library.database.write(async (sql) => {
-        await unindexPhotos(sql, batch);
         const names = await deletePhotoRows(sql, batch);
         await markLoose(sql, names);
         return names;

@@ -1,4 +1,4 @@
-import ExifReader from 'exifreader';
+import { load as loadTags } from 'exifreader';
 import { readBytes } from '../device/files';
 import { Refusal } from './failures';
 import { formatOf } from './formats';
@@ -11,7 +11,7 @@ const SCREENSHOT = /screen[ _-]?shot/i;
 
 function readTags(head) {
   try {
-    return ExifReader.load(new DataView(head.buffer, head.byteOffset, head.byteLength), {
+    return loadTags(new DataView(head.buffer, head.byteOffset, head.byteLength), {
       excludeTags: { xmp: true, icc: true, mpf: true, thumbnail: true, makerNotes: true },
     });
   } catch {
