@@ -15,6 +15,8 @@ const DEFAULT_SETTINGS = {
   failedAttempts: 0,
   lockoutUntil: null,
   recentSearches: [],
+  scanInColour: false,
+  liveOutline: true,
 };
 
 /**

@@ -7,7 +7,7 @@ import { PADDING, RADIUS, themedStyles } from '../../global/theme';
 import Text from '../basics/text';
 
 const SHOWN_MS = 4000;
-const ABOVE_BARS = 76;
+const ABOVE_BARS = 128;
 
 /** A notice that comes while the app is locked waits until it is open. */
 export default function Notices({ children }) {
