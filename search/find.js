@@ -12,6 +12,7 @@ async function selectRanked(sql, search, manyCandidates) {
   const tokens = withTagIds(search.tokens, await selectTags(sql));
   const sources = sourcesToCount(tokens);
   const counts = await countSources(sql, search.scope, sources, manyCandidates);
+  if (counts.includes(0)) return [];
   const passes = planPasses(tokens, sources, counts, manyCandidates);
   return selectMatches(sql, { ...search, tokens }, passes);
 }

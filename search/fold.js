@@ -69,15 +69,15 @@ export function unfoldRanges(text, ranges) {
   let shift = 0;
 
   function unfold(offset, isEnd) {
-    for (; next && next.index + shift <= offset; next = characters.exec(text)) {
+    let reach = offset;
+    for (; next && next.index + shift <= reach; next = characters.exec(text)) {
       const start = next.index + shift;
-      const { length } = foldCharacter(next[0]);
-      if (offset < start + length) {
-        return isEnd && offset > start ? next.index + next[0].length : next.index;
-      }
-      shift += length - next[0].length;
+      const end = start + foldCharacter(next[0]).length;
+      if (reach < end && (!isEnd || reach === start)) return next.index;
+      reach = Math.max(reach, end);
+      shift += end - start - next[0].length;
     }
-    return offset - shift;
+    return reach - shift;
   }
 
   return ranges.map(([start, end]) => [unfold(start, false), unfold(end, true)]);

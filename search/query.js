@@ -5,7 +5,7 @@ function toToken(typed) {
   const compounds = compoundsIn(typed).map(wordsIn);
   const words = compounds.flat();
   const joinedWords = compounds.map((compound) => compound.join(''));
-  return { compounds, words, joinedWords, spaced: toPhrase(words), joined: toPhrase(joinedWords) };
+  return { words, joinedWords, spaced: toPhrase(words), joined: toPhrase(joinedWords) };
 }
 
 /**

@@ -1,24 +1,8 @@
-import { fold, unfoldRanges } from './fold';
-import { JOINER, LETTER, restoreEszett, SEPARATOR } from './words';
+import { highlighter } from './highlight';
+import { restoreEszett } from './words';
 
 const LENGTH = 90;
 const LEAD_IN = 24;
-
-// Folded words hold no character that a pattern treats as syntax.
-const wordPattern = (word) => word.split('').join(`${JOINER}?`);
-const compoundPattern = (words) => words.map(wordPattern).join(`${SEPARATOR}*`);
-const tokenPattern = ({ compounds }) => compounds.map(compoundPattern).join(`${SEPARATOR}+`);
-
-/** The first match and those close after it. */
-function findRanges(text, pattern) {
-  const folded = fold(text);
-  const ranges = [];
-  pattern.lastIndex = 0;
-  for (let found = pattern.exec(folded); found; found = pattern.exec(folded)) {
-    ranges.push([found.index, pattern.lastIndex]);
-  }
-  return unfoldRanges(text, ranges);
-}
 
 const wholeCharacter = (text, index) => (/[\udc00-\udfff]/.test(text[index]) ? index + 1 : index);
 
@@ -54,9 +38,9 @@ function toParts(text, ranges) {
 
 /** Returns a function that cuts one line out of a matching text, as highlighted and plain parts. */
 export function snippetMaker(tokens) {
-  const pattern = new RegExp(`(?<!${LETTER})(?:${tokens.map(tokenPattern).join('|')})`, 'g');
+  const rangesIn = highlighter(tokens, LENGTH);
   return (text) => {
-    const ranges = findRanges(text, pattern);
-    return toParts(text, ranges.length ? ranges : findRanges(restoreEszett(text), pattern));
+    const ranges = rangesIn(text);
+    return toParts(text, ranges.length > 0 ? ranges : rangesIn(restoreEszett(text)));
   };
 }
