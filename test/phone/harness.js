@@ -22,8 +22,9 @@ export function relaunch() {
   launch();
 }
 
-export const press = async (name, role = 'button') =>
+export async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
 
 export const setAppState = (state) =>
   act(async () => {
