@@ -1,42 +1,22 @@
-// The browser's text engine: a client of workers/text.worker.js. Its contract is in text-engine.js.
-import { wrap } from 'comlink';
+// The browser's text engine, in workers/text.worker.js. Its contract is in text-engine.js.
+import { callWorker } from './worker-client.web';
 
 const PATIENCE_MS = 5 * 60_000;
 const IDLE_MS = 60_000;
 
 export const READS_TURNED_TEXT = true;
 
-let running = null;
+const call = callWorker('text');
 let idleTimer;
 
-function start() {
-  const worker = new Worker(new URL('engines/text.worker.js', document.baseURI), {
-    type: 'module',
-  });
-  return { worker, engine: wrap(worker) };
-}
-
-/** Ending the worker is the only way to give WebAssembly's memory back, or to clear a crash. */
-function stop() {
-  running?.worker.terminate();
-  running = null;
-}
-
-/** Comlink never settles a call to a worker that failed to load or hung, so this does. */
-async function ask(call) {
+/** WebAssembly doesn't recover from a failed load or a crash, so any failure ends the worker. */
+async function ask(method, ...args) {
   clearTimeout(idleTimer);
-  running ??= start();
-  const { worker, engine } = running;
-  let watchdog;
+  const watchdog = setTimeout(() => call.stop('The text engine did not answer'), PATIENCE_MS);
   try {
-    return await new Promise((resolve, reject) => {
-      worker.onerror = (event) =>
-        reject(new Error(event.message ?? 'The text engine did not load'));
-      watchdog = setTimeout(() => reject(new Error('The text engine did not answer')), PATIENCE_MS);
-      call(engine).then(resolve, reject);
-    });
+    return await call(method, ...args);
   } catch (error) {
-    stop();
+    call.stop();
     throw error;
   } finally {
     clearTimeout(watchdog);
@@ -44,12 +24,13 @@ async function ask(call) {
 }
 
 export async function openPicture(fileUri, size) {
-  await ask((engine) => engine.open(fileUri, size));
+  await ask('open', fileUri, size);
   return {
-    read: (region) => ask((engine) => engine.read(region)),
+    read: (region) => ask('read', region),
     async close() {
-      if (running) await ask((engine) => engine.close());
-      idleTimer = setTimeout(stop, IDLE_MS);
+      await ask('close');
+      // WebAssembly's memory never shrinks; only ending the worker gives it back.
+      idleTimer = setTimeout(() => call.stop(), IDLE_MS);
     },
   };
 }
