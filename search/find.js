@@ -1,12 +1,12 @@
-import { countSources, selectMatches, selectUnranked } from '../storage/search-pages';
+import { BEFORE_FIRST, countSources, selectMatches, selectUnranked } from '../storage/search-pages';
 import { FIELDS } from '../storage/search-tables';
 import { selectTags } from '../storage/tags';
 import { planPasses, sourcesToCount } from './plan';
 import { parseQuery, withTagIds } from './query';
 import { snippetMaker } from './snippet';
 
+// Sources are counted up to `manyCandidates`, beyond which ranking them all at once is too slow.
 const SIZES = { page: 60, manyCandidates: 1000 };
-const START = { rank: 0, seq: Number.MAX_SAFE_INTEGER };
 
 async function selectRanked(sql, search, manyCandidates) {
   const tokens = withTagIds(search.tokens, await selectTags(sql));
@@ -34,7 +34,7 @@ export async function findPhotos(database, { query = '', ...scope }, cursor, siz
   const listsChips = query.trim() === '' && (scope.tagId || scope.favourites || scope.scans);
   if (tokens.length === 0 && !listsChips) return { items: [], next: null };
 
-  const search = { scope, tokens, after: cursor ?? START, limit: sizes.page + 1 };
+  const search = { scope, tokens, after: cursor ?? BEFORE_FIRST, limit: sizes.page + 1 };
   const rows = await database.read((sql) =>
     listsChips ? selectUnranked(sql, search) : selectRanked(sql, search, sizes.manyCandidates),
   );

@@ -15,7 +15,7 @@ function excerptStart(text, matchStart) {
 }
 
 function toParts(text, ranges) {
-  const start = excerptStart(text, ranges[0][0]);
+  const start = excerptStart(text, ranges[0]?.[0] ?? 0);
   const end = Math.min(wholeCharacter(text, start + LENGTH), text.length);
   const parts = [];
   let position = start;

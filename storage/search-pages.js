@@ -1,7 +1,13 @@
+import { BEST_RANK, EVERY_TOKEN_MATCHES, MATCHED_TEXT, tokensTable } from './search-match';
 import { allowedBy, allowedSeqs, sourceSeqs, sourceSeqsInBlock } from './search-sources';
-import { BLOCK_BITS, FIELDS } from './search-tables';
+import { BLOCK_BITS } from './search-tables';
+
+// A search is `{ scope, tokens, after, limit }`, where `after` is the last result already shown.
+
+export const BEFORE_FIRST = { rank: 0, seq: 2 ** 31 - 1 };
 
 const ITEM = 'photos.seq, id, fileName, thumbName, width, height, favourite, source, importedAt';
+const COPIES = 'LEFT JOIN searchCopies AS copies ON copies.seq = photos.seq';
 
 /** Runs the statement that `write` returns, with every value that it bound as a parameter. */
 function run(sql, write) {
@@ -12,14 +18,12 @@ function run(sql, write) {
 
 /** How many photos each source holds, counting no further than `most`. */
 export async function countSources(sql, scope, sources, most) {
-  const rows = await run(sql, (bind) => {
-    const counts = sources.map(
-      (source) =>
-        `SELECT count(*) AS count FROM (${sourceSeqs(source, scope, bind)} LIMIT ${bind(most)})`,
-    );
-    return counts.join(' UNION ALL ');
+  const [{ counts }] = await run(sql, (bind) => {
+    const count = (source) =>
+      `(SELECT count(*) FROM (${sourceSeqs(source, scope, bind)} LIMIT ${bind(most)}))`;
+    return `SELECT json_array(${sources.map(count)}) AS counts`;
   });
-  return rows.map((row) => row.count);
+  return JSON.parse(counts);
 }
 
 /** A page of the photos that the chips allow, newest first. */
@@ -32,73 +36,42 @@ export const selectUnranked = (sql, { scope, after, limit }) =>
     ) ORDER BY seq DESC`,
   );
 
-const OWN_TAGS = 'photoTags AS own WHERE own.locked = photos.locked AND own.seq = photos.seq';
-const TAG_MATCHES = 'instr(tokens.tagIds, json_quote(own.tagId))';
+// In both passes, NOT INDEXED leaves only the lookup by seq, so the candidates lead the loop.
 
-function tokenIsIn(field) {
-  if (field === 'tag') {
-    return `tokens.tagIds <> '[]' AND EXISTS (SELECT 1 FROM ${OWN_TAGS} AND ${TAG_MATCHES})`;
-  }
-  return `instr(copies.${field}, spaced) OR joined <> spaced AND instr(copies.${field}, joined)`;
-}
-
-const TOKEN_RANK = `CASE ${FIELDS.map((field, rank) => `WHEN ${tokenIsIn(field)} THEN ${rank}`).join(' ')} END`;
-const EVERY_TOKEN_MATCHES = `NOT EXISTS (SELECT 1 FROM tokens WHERE ${TOKEN_RANK} IS NULL)`;
-// Once every token is known to match, the last field need not be read again.
-const BEST_RANK = `CASE
-  ${FIELDS.slice(0, -1)
-    .map(
-      (field, rank) => `WHEN EXISTS (SELECT 1 FROM tokens WHERE ${tokenIsIn(field)}) THEN ${rank}`,
-    )
-    .join(' ')}
-  ELSE ${FIELDS.length - 1} END`;
-
-// NOT INDEXED leaves the lookup by seq, so that the candidates lead and not a chip's index.
-const CHECKED = 'photos NOT INDEXED LEFT JOIN searchCopies AS copies ON copies.seq = photos.seq';
-
-/** Checks and ranks all the candidates, then sorts them. */
+/** Sorts all the candidates first, so that the long texts are read only until the page is full. */
 const passOverAllRanks = ({ source }, { scope, after, limit }, bind) => `
-  SELECT photos.seq, ${BEST_RANK} AS rank FROM ${CHECKED}
-  WHERE photos.seq IN (${sourceSeqs(source, scope, bind)})
-    AND ${allowedBy(scope, bind)} AND ${EVERY_TOKEN_MATCHES}
-    ${after.rank > 0 || after.seq < Number.MAX_SAFE_INTEGER ? `AND (rank, -photos.seq) > (${bind(after.rank)}, ${bind(-after.seq)})` : ''}
-  ORDER BY rank, photos.seq DESC LIMIT ${bind(limit)}`;
+  SELECT sorted.seq, rank FROM (
+    SELECT photos.seq, ${BEST_RANK} AS rank FROM photos NOT INDEXED ${COPIES}
+    WHERE photos.seq IN (${sourceSeqs(source, scope, bind)}) AND ${allowedBy(scope, bind)}
+    ORDER BY rank, photos.seq DESC LIMIT -1
+  ) AS sorted
+  CROSS JOIN photos ON photos.seq = sorted.seq ${COPIES}
+  WHERE (rank, -sorted.seq) > (${bind(after.rank)}, ${bind(-after.seq)}) AND ${EVERY_TOKEN_MATCHES}
+  ORDER BY rank, sorted.seq DESC LIMIT ${bind(limit)}`;
 
 /** Needs no sorting, so SQLite stops reading blocks as soon as the page is full. */
 function passOverOneRank({ source, rank }, { scope, after, limit }, bind) {
-  const before = bind(rank === after.rank ? after.seq : Number.MAX_SAFE_INTEGER);
+  const before = bind((rank === after.rank ? after : BEFORE_FIRST).seq);
   return `
-    SELECT photos.seq, ${rank} AS rank FROM searchBlocks AS blocks CROSS JOIN ${CHECKED}
+    SELECT photos.seq, ${rank} AS rank
+    FROM searchBlocks AS blocks CROSS JOIN photos NOT INDEXED ${COPIES}
     WHERE blocks.block <= ${before} >> ${BLOCK_BITS} AND +photos.seq < ${before}
       AND photos.seq IN (${sourceSeqsInBlock(source, scope, bind)})
       AND ${allowedBy(scope, bind)} AND ${BEST_RANK} = ${rank} AND ${EVERY_TOKEN_MATCHES}
     ORDER BY blocks.block DESC, photos.seq DESC LIMIT ${bind(limit)}`;
 }
 
-const MATCHED_TEXT = `CASE rank
-  WHEN 0 THEN (
-    SELECT group_concat(name, ', ' ORDER BY sortIndex) FROM tags WHERE id IN (
-      SELECT own.tagId FROM tokens, ${OWN_TAGS} AND ${TAG_MATCHES}
-    )
-  )
-  WHEN 1 THEN note WHEN 2 THEN link ELSE ocrText END`;
-
 /** A page of matching photos, each with its rank and the original text of that field. */
 export function selectMatches(sql, search, passes) {
-  const tokens = search.tokens.map(({ spaced, joined, tagIds }) => [spaced, joined, tagIds]);
-  const passesLeft = passes.filter(({ rank }) => rank === null || rank >= search.after.rank);
   return run(sql, (bind) => {
-    const selects = passesLeft.map((pass) =>
-      (pass.rank === null ? passOverAllRanks : passOverOneRank)(pass, search, bind),
-    );
+    const selects = passes
+      .filter(({ rank }) => rank === null || rank >= search.after.rank)
+      .map((pass) => (pass.rank === null ? passOverAllRanks : passOverOneRank)(pass, search, bind))
+      .map((select) => `SELECT seq, rank FROM (${select})`);
+    // The parts of a UNION ALL run in order, and none runs once the limit is reached.
     return `
-      WITH tokens (spaced, joined, tagIds) AS MATERIALIZED (
-        SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(${bind(tokens)})
-      ),
-      page AS MATERIALIZED (
-        ${selects.map((select) => `SELECT seq, rank FROM (${select})`).join(' UNION ALL ')}
-        LIMIT ${bind(search.limit)}
-      )
+      WITH ${tokensTable(search.tokens, bind)},
+      page AS MATERIALIZED (${selects.join(' UNION ALL ')} LIMIT ${bind(search.limit)})
       SELECT ${ITEM}, rank, ${MATCHED_TEXT} AS matchedText
       FROM page CROSS JOIN photos ON photos.seq = page.seq
       CROSS JOIN photoTexts ON photoTexts.seq = page.seq

@@ -21,7 +21,8 @@ function triggersFor(field) {
   const remove = `
     DELETE FROM searchWords
     WHERE field = ${rank} AND block = old.seq >> ${BLOCK_BITS} AND seq = old.seq
-      AND word IN (${keysIn(`old.${field}`)});`;
+      AND word IN (${keysIn(`old.${field}`)});
+    INSERT INTO searchLeftovers SELECT 1 WHERE old.${field} <> '' ON CONFLICT DO NOTHING;`;
   return `
     CREATE TRIGGER ${field}Added AFTER INSERT ON searchCopies
     WHEN new.${field} <> '' BEGIN ${add} END;
@@ -46,6 +47,7 @@ export const SEARCH_TABLES_V1 = `
     seq INTEGER NOT NULL,
     PRIMARY KEY (field, block, word, seq)
   ) WITHOUT ROWID;
+  CREATE TABLE searchLeftovers (mayExist INTEGER PRIMARY KEY);
   ${['note', 'link', 'text'].map(triggersFor).join('')}
 
   CREATE TABLE searchBlocks (block INTEGER PRIMARY KEY);

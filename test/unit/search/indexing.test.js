@@ -1,9 +1,10 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { indexPhoto } from '../../../search/indexing';
 import { deletePhotoRows, updateTexts } from '../../../storage/photos';
+import { scrubDeletedWords } from '../../../storage/search-leftovers';
 import { fillLibrary } from '../../support/generated-library';
 import { indexAgrees } from '../../support/search-check';
 import { emptyLibrary, libraryOf, seqsFound } from './library';
@@ -50,26 +51,44 @@ test.each([
   expect(await indexAgrees(database)).toBe(false);
 });
 
-test('deleted and replaced words leave the database file', async () => {
+describe('the database file', () => {
   const folder = mkdtempSync(join(tmpdir(), 'search-'));
-  try {
-    const file = join(folder, 'library.db');
-    const database = await emptyLibrary(file);
-    const { photos } = await fillLibrary(database, 600);
-    const seqs = photos.map(({ seq }) => seq).filter((seq) => seq % 3 === 0);
-    const secrets = () => readFileSync(file, 'latin1').match(/[a-z]qqq\d+/gi) ?? [];
-    for (const seq of seqs) {
-      await edit(database, seq, {
-        note: [...'aeimst'].map((start) => `${start}qqq${seq}`).join(' '),
-      });
-      await edit(database, seq, { ocrText: `Sqqq${seq} ${photos[seq - 1].ocrText} bqqq${seq}` });
-    }
-    expect(secrets().length).toBeGreaterThan(seqs.length);
+  afterAll(() => rmSync(folder, { recursive: true }));
+  const secretsIn = (file) => readFileSync(file, 'latin1').match(/qqq/gi) ?? [];
 
-    for (const seq of seqs.slice(0, 50)) await edit(database, seq, { note: '', ocrText: '' });
-    await remove(database, seqs.slice(50));
-    expect(secrets()).toEqual([]);
-  } finally {
-    rmSync(folder, { recursive: true });
+  /** Adds secret words to some photos, then replaces half of them and deletes the others. */
+  async function addAndDropSecrets(database, file) {
+    const { photos } = await fillLibrary(database, 300);
+    const chosen = photos.filter(({ seq }) => seq % 6 === 0);
+    for (const { seq, ocrText } of chosen) {
+      await edit(database, seq, { note: `aqqq${seq} tqqq`, ocrText: `Sqqq${seq} ${ocrText}` });
+    }
+    expect(secretsIn(file).length).toBeGreaterThan(chosen.length);
+    for (const { seq } of chosen) {
+      await (seq % 12 ? edit(database, seq, { note: '', ocrText: '' }) : remove(database, [seq]));
+    }
   }
+
+  test('has deleted and replaced words overwritten at once', async () => {
+    const file = join(folder, 'overwritten.db');
+    await addAndDropSecrets(await emptyLibrary(file), file);
+    expect(secretsIn(file)).toEqual([]);
+  });
+
+  test('loses stray copies when scrubbed, and is not rewritten for nothing', async () => {
+    const file = join(folder, 'scrubbed.db');
+    const database = await emptyLibrary(file);
+    // A sure way to leave stray copies, which are otherwise rare.
+    await database.read((sql) => sql.script('PRAGMA secure_delete = OFF'));
+    await addAndDropSecrets(database, file);
+    expect(secretsIn(file)).not.toEqual([]);
+
+    await scrubDeletedWords(database);
+    expect(secretsIn(file)).toEqual([]);
+    expect(await indexAgrees(database)).toBe(true);
+
+    const scrubbed = readFileSync(file);
+    await scrubDeletedWords(database);
+    expect(readFileSync(file).equals(scrubbed)).toBe(true);
+  });
 });

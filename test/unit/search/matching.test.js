@@ -1,3 +1,6 @@
+import { join } from 'node:path';
+import { runInHermes } from '../../support/hermes';
+import copyAndHighlight from './hermes-entry';
 import { findAll, libraryOf, marked, seqsFound } from './library';
 
 async function snippets(photo, query) {
@@ -5,7 +8,7 @@ async function snippets(photo, query) {
   return items.map((item) => marked(item.match.parts));
 }
 
-test.each([
+const FOUND = [
   ['Straße', 'strasse', '[Straße]'],
   ['Straße', 'stras', '[Straß]e'],
   ['STRASSE', 'straße', '[STRASSE]'],
@@ -52,8 +55,14 @@ test.each([
   ['party🎂👍🏽', '👍', 'party🎂[👍🏽]'],
   ['I ❤️ it', '❤', 'I [❤️] it'],
   ['this AND that', 'AND', 'this [AND] that'],
-])('%j is found by %j', async (ocrText, query, snippet) => {
+];
+
+test.each(FOUND)('%j is found by %j', async (ocrText, query, snippet) => {
   expect(await snippets({ ocrText }, query)).toEqual([snippet]);
+});
+
+test("the phone's engine folds and highlights as Node does", () => {
+  expect(runInHermes(join(__dirname, 'hermes-entry.js'), FOUND)).toEqual(copyAndHighlight(FOUND));
 });
 
 test.each([

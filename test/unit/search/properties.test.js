@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { queryKinds } from '../../../bench/library-queries';
 import { fillLibrary } from '../../support/generated-library';
 import { seeded } from '../../support/random';
