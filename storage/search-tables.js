@@ -2,8 +2,8 @@
 
 /** Where a match can be, best first. A field's position is its rank. */
 export const FIELDS = ['tag', 'note', 'link', 'text'];
-/** Photos are indexed in blocks of 256, so one photo's words lie close together in the file. */
-export const BLOCK_BITS = 8;
+/** Photos are indexed in blocks of 512, so one photo's words lie close together in the file. */
+export const BLOCK_BITS = 9;
 
 /** The index keeps only the start of a word. */
 export const keyOf = (word) => `substr(${word}, 1, 8)`;

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { searchCopies } from '../../search/indexing';
 
-const blockOf = (seq) => Math.floor(seq / 256);
+const blockOf = (seq) => Math.floor(seq / 512);
 const keysIn = (copy) => (copy.match(/[^ ]+/g) ?? []).map((word) => [...word].slice(0, 8).join(''));
 const hasWords = ({ note, link, text }) => Boolean(note || link || text);
 

@@ -73,8 +73,8 @@ test('results equal the reference for any texts, chips, plan and page size', asy
     fc.tuple(text(2), text(2), text(2)),
     fc.array(fc.tuple(search, sizes), { minLength: 20, maxLength: 20 }),
     async (values, names, searches) => {
-      // Steps of 64 put photos in several blocks, and on their edges.
-      const photos = values.map((value, index) => photoWith(value, (index + 1) * 64));
+      // Steps of 128 put photos in several blocks, and on their edges.
+      const photos = values.map((value, index) => photoWith(value, (index + 1) * 128));
       const tags = TAG_IDS.map((id, index) => ({ id, name: names[index] + '!'.repeat(index + 1) }));
       const database = await libraryOf(photos, tags);
       const reference = referenceSearch({ photos, tags });
