@@ -35,5 +35,5 @@ module.exports = {
     phone('android'),
     { displayName: 'build', testMatch: inFolder('build') },
   ],
-  testTimeout: 180_000,
+  testTimeout: 120_000,
 };

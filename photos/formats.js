@@ -34,7 +34,7 @@ function holdsItsMediaBox({ head, size }) {
     if (length < 8) return true;
     at += length;
   }
-  return at <= size;
+  return at === size || head.length < size;
 }
 
 const FORMATS = [

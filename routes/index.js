@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use } from 'react';
+import { enableScreens } from 'react-native-screens';
 import FolderGate from '../components/lock/folder-gate';
 import { SchemeContext, useColours } from '../global/theme';
 import Header from '../navigation/header';
@@ -12,6 +13,9 @@ import Passcode from '../screens/passcode';
 import PhotoDetail from '../screens/photo-detail';
 import Scanner from '../screens/scanner';
 import Settings from '../screens/settings';
+
+// Off by default in a browser, where hidden tabs would then stay in the keyboard's path.
+enableScreens();
 
 const Stack = createNativeStackNavigator();
 

@@ -26,7 +26,7 @@ export default function Settings() {
 
   async function reread() {
     await rereadAll(library);
-    notify('Reading all photos again');
+    notify('Reading all photos again. The old text stays searchable meanwhile.');
   }
 
   return (
@@ -48,13 +48,7 @@ export default function Settings() {
           onPress={screenshots.ask}
         />
       )}
-      <Row
-        icon="text-recognition"
-        title="Re-read all text"
-        label="Re-read all text"
-        subtitle="The old text stays searchable meanwhile"
-        onPress={() => attempt(reread)}
-      />
+      <Row icon="text-recognition" title="Re-read all text" onPress={() => attempt(reread)} />
       <Row
         icon="harddisk"
         title="Storage used"

@@ -9,6 +9,7 @@ import { LockProvider } from '../../global/lock';
 import { TITLE_FONT } from '../../global/theme';
 import { useOpenedLibrary } from '../../global/use-opened-library';
 import { useReadingQueue } from '../../global/use-reading-queue';
+import { useScrubbing } from '../../global/use-scrubbing';
 import EmptyState from '../basics/empty-state';
 import AppLock from '../lock/app-lock';
 import Failure, { FailureBoundary } from './failure';
@@ -22,6 +23,7 @@ const FONTS = {
 
 function BackgroundWork({ children }) {
   useReadingQueue();
+  useScrubbing();
   return <ImportProvider>{children}</ImportProvider>;
 }
 

@@ -32,12 +32,17 @@ export function drive(page) {
       await (await chooser).setFiles(chosen);
     },
 
+    /** Resolves once the notice is up and the grid has counted what was added. */
     async importFiles(files) {
+      const total = app.text(/^([\d,]+ photos?|No photos yet)$/);
+      const countIn = async (words) => Number((await words.textContent()).replace(/\D/g, ''));
+      const before = await countIn(total);
+      const notice = app.text(/^\d+ (added|already in the app|failed)/);
+      await expect(page.getByRole('status').filter({ has: notice })).toHaveCount(0);
       await app.choose('Import', files);
-      await expect(app.text(/^\d+ (added|already in the app|failed)/).first()).toBeVisible({
-        timeout: READING_MS,
-      });
-      await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: READING_MS });
+      await expect(notice).toBeVisible({ timeout: READING_MS });
+      const [, added = 0] = /(\d+) added/.exec(await notice.textContent()) ?? [];
+      await expect.poll(() => countIn(total)).toBe(before + Number(added));
     },
 
     async waitForReading(timeout = READING_MS) {

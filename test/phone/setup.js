@@ -17,6 +17,11 @@ const listenIn = (listeners) => (_, listener) => {
   return { remove: () => listeners.delete(listener) };
 };
 
+// The app's timers end with each test, as they would with its process.
+const timers = [];
+const startTimer = setTimeout;
+global.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
+
 beforeEach(() => {
   // The app runs on real files and timers, so its updates come when they come, outside `act`.
   global.IS_REACT_ACT_ENVIRONMENT = false;
@@ -31,5 +36,6 @@ beforeEach(() => {
 
 afterEach(() => {
   jest.restoreAllMocks();
+  timers.splice(0).forEach(clearTimeout);
   discardPhone();
 });

@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { scrubDeletedWords } from '../storage/search-leftovers';
+import { useLibrary } from './library';
+import { useAppState } from './use-app-state';
+
+const QUIET_MS = 10_000;
+
+/** Clears deleted words from the database file when the app is left, or has been quiet a while. */
+export function useScrubbing() {
+  const library = useLibrary();
+  const isAway = useAppState() === 'background';
+
+  useEffect(() => {
+    // A scrub that fails, as on a full disk, stays due.
+    const scrub = () => scrubDeletedWords(library.database).catch(() => {});
+    let timer;
+    function postpone() {
+      clearTimeout(timer);
+      timer = setTimeout(scrub, QUIET_MS);
+    }
+    if (isAway) scrub();
+    postpone();
+    const unsubscribe = library.subscribe(postpone);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [library, isAway]);
+}
