@@ -73,6 +73,7 @@ test.each([
   ['Total 12 x', '1.2 - x'],
   ['war - ranty', 'warranty'],
   ['international', 'internationale'],
+  ['shop.example.org', 'shop.org'],
   ['eBay', 'essay'],
   ['京都と関東', '東京'],
   ['कताब', 'किताब'],
