@@ -1,17 +1,58 @@
-import { eachRow } from './bands';
+import { eachRow, stage } from './bands';
+import { judge } from './judge';
+import { wholeOf } from './marks';
+import { removePaper } from './paper';
+import { choosePen } from './pen';
+import { findThresholds } from './thresholds';
+import { trace } from './trace';
 
-const REACH = 48;
+// A photograph on the page keeps its greys, stretched so that its dark parts match the print.
+const TONES = Uint8ClampedArray.from(
+  { length: 256 },
+  (_, darkness) => 255 - (darkness - 15) * 1.42,
+);
 
-function thresholdRow({ data, width }, paper, y) {
-  for (let x = 0, at = y * width; x < width; x++, at++) {
-    const grey = data[at];
-    paper[x] = Math.max(grey, paper[x] - 1 / 4, x ? paper[x - 1] - 16 / REACH : 0);
-    data[at] = Math.max(0, Math.min(255, 128 + (grey / paper[x] - 0.7) * 1000));
+function fadeRow({ drawn, marks, rows }, opacities, width, y) {
+  const runs = rows[y];
+  for (let run = 0; run < runs.length; run += 3) {
+    const darkest = (255.5 - 255 * opacities[wholeOf(marks, runs[run + 2])]) | 0;
+    if (darkest === 0) continue;
+    for (let at = y * width + runs[run], end = y * width + runs[run + 1]; at < end; at++) {
+      if (drawn[at] < darkest) drawn[at] = darkest;
+    }
   }
 }
 
-/** Turns a grey page into smooth black on white, in place. */
-export function* enhance(page) {
-  const paper = new Float32Array(page.width).fill(1);
-  yield* eachRow(page, (y) => thresholdRow(page, paper, y));
+function toneRow({ drawn }, { data, width }, pictures, y) {
+  const { values, cell } = pictures;
+  const tones = TONES;
+  const rowEnd = (y + 1) * width;
+  for (let left = y * width, at = ((y / cell) | 0) * pictures.width; left < rowEnd; left += cell) {
+    if (!values[at++]) continue;
+    const end = left + cell < rowEnd ? left + cell : rowEnd;
+    for (let pixel = left; pixel < end; pixel++) drawn[pixel] = tones[data[pixel]];
+  }
+}
+
+/**
+ * Turns a grey page, which it uses up, into smooth black on white. `paperEdges` says which of the
+ * top, right, bottom and left sides may show a sliver of desk.
+ */
+export function* enhance(page, paperEdges) {
+  // Neighbours lie `step` pixels apart, so that the same page is judged alike at any resolution.
+  const step = Math.max(1, Math.round(Math.sqrt(page.width * page.height) / 1200));
+  const cell = 4 * step;
+  const { grain, pictures } = yield* stage(0, 0.45, removePaper(page, { cell, step }));
+  const floor = Math.max(12, 2.8 * grain);
+  const levels = yield* stage(0.45, 0.55, findThresholds(page, { cell, step, floor }));
+  const pen = yield* stage(0.55, 0.57, choosePen(page, levels.thresholds));
+  const traced = yield* stage(0.57, 0.92, trace(page, { ...levels, pen, step, floor, paperEdges }));
+  const { fineness } = pen;
+  const opacities = yield* stage(0.92, 0.95, judge(traced.marks, page, { grain, step, fineness }));
+  const touchUp = (y) => {
+    fadeRow(traced, opacities, page.width, y);
+    toneRow(traced, page, pictures, y);
+  };
+  yield* stage(0.95, 1, eachRow(page, touchUp));
+  return { ...page, data: traced.drawn };
 }

@@ -38,8 +38,7 @@ function* finish(frame, corners, size, colour) {
   const flattening = warp(frame, trimmed(corners, paperEdges), size, colour);
   if (colour) return yield* flattening;
   const page = yield* stage(0, 0.45, flattening);
-  yield* stage(0.45, 1, enhance(page, { paperEdges }));
-  return page;
+  return yield* stage(0.45, 1, enhance(page, paperEdges));
 }
 
 /**
