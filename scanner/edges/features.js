@@ -6,8 +6,6 @@ import { BANK, CHANNELS, EDGE, indexAt } from './profile';
 // In thumbnail pixels: how much of a side counts as its end, and the gap left around a corner.
 const END_LENGTH = 15;
 const CORNER_GAP = 3;
-// A phone's main camera, as a share of the picture's long side.
-const FOCAL_LENGTH = 0.85;
 
 /** The mean of a channel between two indexes of a profile; 0 where the line is out of view. */
 const meanOf = (sums, from, to, channel) =>
@@ -17,7 +15,10 @@ const meanOf = (sums, from, to, channel) =>
 function describeEnd({ profile, sign, inside }, along, onward) {
   const { sums } = profile;
   const at = (distance) => indexAt(profile, (along + onward * distance) * sign);
-  const [before, corner, past, beyond] = [at(-END_LENGTH), at(0), at(CORNER_GAP), at(END_LENGTH)];
+  const before = at(-END_LENGTH);
+  const corner = at(0);
+  const past = at(CORNER_GAP);
+  const beyond = at(END_LENGTH);
   const light = inside + BANK.light;
   return {
     reached: meanOf(sums, before, corner, EDGE.strength),
@@ -72,66 +73,49 @@ export function describeSide({ track, from, to, length }, { thumbnail, rowSums }
     max(start.drop, end.drop),
   ];
   const swept = sweptBy(rowSums, from.point, to.point);
-  return { features, swept, light, warm: mean(inside + BANK.warm), embedding: null };
+  const warm = mean(inside + BANK.warm);
+  return { features, isBorder, start: from.point, length, swept, light, warm, embedding: null };
 }
 
-const cross = (a, b) => [
-  a[1] * b[2] - a[2] * b[1],
-  a[2] * b[0] - a[0] * b[2],
-  a[0] * b[1] - a[1] * b[0],
-];
-const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
+export const OUTLINE_FEATURES = 19;
 
-/** How far from square the corners are in space (a cosine), and how far the plane is tilted. */
-function poseOf(sides, { width, height }) {
-  const focal = FOCAL_LENGTH * Math.max(width, height);
-  const planes = sides.map(({ track: { x, y, dx, dy } }) => [
-    -dy,
-    dx,
-    ((x - width / 2) * dy - (y - height / 2) * dx) / focal,
-  ]);
-  const along = cross(planes[0], planes[2]);
-  const down = cross(planes[1], planes[3]);
-  const facing = cross(along, down);
-  return {
-    skew: Math.abs(dot(along, down)) / Math.sqrt(dot(along, along) * dot(down, down)),
-    tilt: 1 - Math.abs(facing[2]) / Math.sqrt(dot(facing, facing)),
-  };
-}
+const spreadOf = (a, b, c, d) => Math.max(a, b, c, d) - Math.min(a, b, c, d);
+const deviationOf = (mean, meanSquare) => Math.sqrt(Math.max(0, meanSquare - mean * mean));
 
-/** The shape of a whole outline, and how its inside differs from the rest of the picture. */
-export function describeOutline(sides, { thumbnail, rowSums: { totals } }) {
+/** Writes the shape of a whole outline, and how its inside differs from the rest of the picture. */
+export function describeOutline(sides, pose, { thumbnail, rowSums: { totals } }, features) {
+  const [a, b, c, d] = sides;
   const { min, max, abs, sqrt } = Math;
-  const [a, b, c, d] = sides.map((side) => side.description);
-  const inner = totals.map((_, i) => a.swept[i] + b.swept[i] + c.swept[i] + d.swept[i]);
-  const count = max(1, inner[AREA.count]);
+  const inner = (channel) =>
+    a.swept[channel] + b.swept[channel] + c.swept[channel] + d.swept[channel];
+  const count = max(1, inner(AREA.count));
   const rest = max(1, totals[AREA.count] - count);
-  const within = (channel) => inner[channel] / count;
-  const around = (channel) => (totals[channel] - inner[channel]) / rest;
-  const deviation = (mean) => sqrt(max(0, mean(AREA.lightSquared) - mean(AREA.light) ** 2));
-  const wide = sides[0].length + sides[2].length;
-  const tall = sides[1].length + sides[3].length;
-  const centre = (axis) => sides.reduce((sum, { from }) => sum + from.point[axis], 0) / 4;
-  const { skew, tilt } = poseOf(sides, thumbnail);
-  return [
-    sqrt(count / totals[AREA.count]),
-    min(wide, tall) / max(wide, tall),
-    Math.hypot(centre(0) / thumbnail.width - 0.5, centre(1) / thumbnail.height - 0.5),
-    skew,
-    tilt,
-    within(AREA.light),
-    around(AREA.light),
-    deviation(within),
-    deviation(around),
-    sqrt(abs(within(AREA.ink))),
-    sqrt(abs(around(AREA.ink))),
-    inner[AREA.ink] / (totals[AREA.ink] + 5),
-    within(AREA.edges),
-    around(AREA.edges),
-    within(AREA.colour),
-    around(AREA.colour),
-    max(a.light, b.light, c.light, d.light) - min(a.light, b.light, c.light, d.light),
-    max(a.warm, b.warm, c.warm, d.warm) - min(a.warm, b.warm, c.warm, d.warm),
-    (a.light + b.light + c.light + d.light) / 4 - within(AREA.light),
-  ];
+  const within = (channel) => inner(channel) / count;
+  const around = (channel) => (totals[channel] - inner(channel)) / rest;
+  const wide = a.length + c.length;
+  const tall = b.length + d.length;
+  const offX = (a.start[0] + b.start[0] + c.start[0] + d.start[0]) / 4 / thumbnail.width - 0.5;
+  const offY = (a.start[1] + b.start[1] + c.start[1] + d.start[1]) / 4 / thumbnail.height - 0.5;
+  const light = within(AREA.light);
+  const lightAround = around(AREA.light);
+  let i = 0;
+  features[i++] = sqrt(count / totals[AREA.count]);
+  features[i++] = min(wide, tall) / max(wide, tall);
+  features[i++] = sqrt(offX * offX + offY * offY);
+  features[i++] = pose.skew;
+  features[i++] = pose.tilt;
+  features[i++] = light;
+  features[i++] = lightAround;
+  features[i++] = deviationOf(light, within(AREA.lightSquared));
+  features[i++] = deviationOf(lightAround, around(AREA.lightSquared));
+  features[i++] = sqrt(abs(within(AREA.ink)));
+  features[i++] = sqrt(abs(around(AREA.ink)));
+  features[i++] = inner(AREA.ink) / (totals[AREA.ink] + 5);
+  features[i++] = within(AREA.edges);
+  features[i++] = around(AREA.edges);
+  features[i++] = within(AREA.colour);
+  features[i++] = around(AREA.colour);
+  features[i++] = spreadOf(a.light, b.light, c.light, d.light);
+  features[i++] = spreadOf(a.warm, b.warm, c.warm, d.warm);
+  features[i] = (a.light + b.light + c.light + d.light) / 4 - light;
 }

@@ -5,8 +5,7 @@ const SHARPEST_TURN = Math.sin((35 * Math.PI) / 180);
 // As shares of the thumbnail's long side.
 const CORNER_OVERHANG = 0.1;
 const SHORTEST_SIDE = 0.09;
-const LEAST_SUPPORT = 0.4;
-const MOST_BORDERS = 2;
+const LEAST_SUPPORT = 0.42;
 
 /** The frame's own borders stand in for the sides of a page that runs out of view. */
 function bordersOf({ width, height }) {
@@ -52,7 +51,8 @@ function connect(tracks, { width, height }) {
     const from = tracks[a];
     for (let b = 0; b < tracks.length; b++) {
       const to = tracks[b];
-      if (turnOf(from, to) < SHARPEST_TURN) continue;
+      // A page that hides a corner of the frame is not in view: there, cropping has nothing to add.
+      if (turnOf(from, to) < SHARPEST_TURN || (from.isBorder && to.isBorder)) continue;
       const exit = crossingOn(from, to);
       const point = pointOn(from, exit);
       const x = point[0];
@@ -67,6 +67,8 @@ function connect(tracks, { width, height }) {
         exitIndex: indexAt(from.profile, exit * from.sign),
         entryIndex: indexAt(to.profile, entry * to.sign),
         sides: [],
+        asStart: null,
+        asEnd: null,
       };
       from.exits.push(corner);
       to.entries.push(corner);
@@ -115,16 +117,11 @@ function forEachLoop(start, visit) {
   }
 }
 
-/** Every convex quadrilateral that the lines and the frame's borders form, as four clockwise sides. */
-export function findOutlines(lines, thumbnail, ridges) {
+/** Visits every convex quadrilateral of lines and frame borders, as its four clockwise sides. */
+export function forEachOutline(lines, thumbnail, ridges, visit) {
   const tracks = tracksOf(lines, thumbnail, ridges);
   connect(tracks, thumbnail);
   const shortest = SHORTEST_SIDE * Math.max(thumbnail.width, thumbnail.height);
   tracks.forEach((track) => addSides(track, shortest));
-  const outlines = [];
-  const keep = (sides) => {
-    if (sides.filter((side) => side.track.isBorder).length <= MOST_BORDERS) outlines.push(sides);
-  };
-  tracks.forEach(({ exits }) => exits.forEach((corner) => forEachLoop(corner, keep)));
-  return outlines;
+  tracks.forEach(({ exits }) => exits.forEach((corner) => forEachLoop(corner, visit)));
 }

@@ -1,6 +1,8 @@
 // What lies along a line, as running sums, so that any stretch of it is measured in constant time.
 
 const STEP = 3;
+const BOLD_EDGE = 120;
+const FAINTEST_SHARE = 0.35;
 const NEAR = 4;
 const FAR = 10;
 const ALIGNED = Math.cos((25 * Math.PI) / 180);
@@ -58,6 +60,8 @@ export function profileOf(line, thumbnail, ridges) {
   const { width, height, grey, light, warm, green, white } = thumbnail;
   const { strength, normalX, normalY } = ridges;
   const { dx, dy } = line;
+  // Texture beside a bold edge is no sign that the edge goes on.
+  const faintest = Math.min(BOLD_EDGE, line.strength ?? 0) * FAINTEST_SHARE;
   const { abs } = Math;
   const [start, end] = visibleSpan(line, width, height);
   const steps = Math.max(1, Math.round((end - start) / STEP));
@@ -74,7 +78,7 @@ export function profileOf(line, thumbnail, ridges) {
     let size = 0;
     for (let k = 0; k < 7 && found < 0; k++) {
       const i = pixel + SEARCH_ORDER[k] * across;
-      if (i < 0 || i > last || strength[i] === 0) continue;
+      if (i < 0 || i > last || strength[i] <= faintest) continue;
       if (abs(normalY[i] * dx - normalX[i] * dy) < ALIGNED) continue;
       found = k;
       size = strength[i];

@@ -1,5 +1,5 @@
 // Gradients are in Sobel units: a clean step of one grey level measures 4.
-const FAINTEST = 9;
+const FAINTEST = 11;
 const COLOUR_WEIGHT = 2.5;
 const FAINTEST_COLOUR = 7;
 
@@ -83,5 +83,5 @@ export function findRidges(thumbnail) {
     normalY[i] = alongY[i] / size;
     pixels[count++] = i;
   }
-  return { width, pixels: pixels.subarray(0, count), strength, normalX, normalY };
+  return { width, height, pixels: pixels.subarray(0, count), strength, normalX, normalY };
 }

@@ -3,6 +3,8 @@ import { addMoments, depthOf, lineOfMoments, momentsOf, turnOf } from './line';
 const SAME_DIRECTION = Math.cos((24 * Math.PI) / 180);
 const SHORTEST = 6;
 const BENT_SCATTER = 0.9;
+const NOISE_STRENGTH = 7;
+const CLEAREST = 80;
 const MOST_SEGMENTS = 160;
 const JOIN_TURN = 0.2;
 const JOIN_DISTANCE = 1.8;
@@ -44,24 +46,27 @@ function growChains({ width, pixels, strength, normalX, normalY }) {
 }
 
 /** Long and clear chains matter most, but a long faint one outranks a short bold one. */
-function weightOf(chain, strength) {
+function weigh(chain, ridges) {
+  const planeOfStrength = ridges.strength;
   let total = 0;
-  for (let i = 0; i < chain.length; i++) total += strength[chain[i]];
-  return (chain.length - SHORTEST / 2) * Math.log(total / chain.length / 5);
+  for (let i = 0; i < chain.length; i++) total += planeOfStrength[chain[i]];
+  const strength = total / chain.length;
+  const clarity = Math.log(Math.min(strength, CLEAREST) / NOISE_STRENGTH);
+  return { chain, strength, weight: (chain.length - SHORTEST / 2) * clarity };
 }
 
 /** The points as one straight piece, or, if they bend, as one rough piece and its halves. */
-function piecesOf(points, weight) {
+function piecesOf(points, strength, weight) {
   const moments = momentsOf(points);
   const line = lineOfMoments(moments);
   if (line.scatter < BENT_SCATTER || points.length < 4 * SHORTEST) {
-    return [{ moments, line, weight, isBent: false }];
+    return [{ moments, line, strength, weight }];
   }
   const isAhead = (point) => (point[0] - line.x) * line.dx + (point[1] - line.y) * line.dy > 0;
   const halves = [points.filter(isAhead), points.filter((point) => !isAhead(point))];
   return [
-    { moments, line, weight, isBent: true },
-    ...halves.flatMap((half) => piecesOf(half, (weight * half.length) / points.length)),
+    { moments, line, strength, weight },
+    ...halves.flatMap((half) => piecesOf(half, strength, (weight * half.length) / points.length)),
   ];
 }
 
@@ -95,30 +100,39 @@ function joinCollinear(pieces) {
   return groups;
 }
 
+/** People aim at the page, so its edges lie around the middle and do not point at it. */
+function framingOf(line, { width, height }) {
+  const off = Math.hypot(line.x / width - 0.5, line.y / height - 0.5);
+  const along = Math.abs((line.x - width / 2) * line.dx + (line.y - height / 2) * line.dy);
+  return (1 - off) / (1 + (3 * along) / Math.max(width, height));
+}
+
 /** The heaviest groups, with each direction worth less the more lines it already has. */
 function varied(groups, count) {
   const ranked = groups.sort(heaviestFirst).slice(0, 3 * count);
-  const discounted = ranked.map(({ line, weight }, rank) => {
+  const discounted = ranked.map(({ line, strength, weight }, rank) => {
     let parallels = 0;
     for (let i = 0; i < rank; i++) if (Math.abs(turnOf(line, ranked[i].line)) < 0.3) parallels++;
-    return { line, weight: weight / (3 + parallels) };
+    return { line, strength, weight: weight / (3 + parallels) };
   });
   return discounted.sort(heaviestFirst).slice(0, count);
 }
 
 /** The `count` most prominent straight lines, in coordinates where pixel centres are at halves. */
 export function findLines(ridges, count) {
-  const { width, strength } = ridges;
+  const { width } = ridges;
   const pieces = growChains(ridges)
-    .map((chain) => ({ chain, weight: weightOf(chain, strength) }))
+    .map((chain) => weigh(chain, ridges))
     .sort(heaviestFirst)
     .slice(0, MOST_SEGMENTS)
-    .flatMap(({ chain, weight }) => {
+    .flatMap(({ chain, strength, weight }) => {
       const points = [];
       for (let i = 0; i < chain.length; i++) {
         points.push([(chain[i] % width) + 0.5, ((chain[i] / width) | 0) + 0.5]);
       }
-      return piecesOf(points, weight);
+      return piecesOf(points, strength, weight);
     });
-  return varied(joinCollinear(pieces), count).map(({ line }) => line);
+  const groups = joinCollinear(pieces);
+  for (const group of groups) group.weight *= framingOf(group.line, ridges);
+  return varied(groups, count).map(({ line, strength }) => ({ ...line, strength }));
 }

@@ -1,3 +1,4 @@
+export const THUMBNAIL_SIDE = 208;
 const WHITE_PERCENTILE = 0.97;
 
 /** The frame's pixels as one 32-bit word each, red in the lowest byte. */
@@ -81,11 +82,11 @@ function whiteLevel(light) {
 }
 
 /**
- * The frame at no more than `side` pixels: `grey`, `light` (grey with the print erased), two
+ * The frame in small: `grey`, `light` (grey with the print erased), two
  * colour differences (`warm`, `green`) and `white`, the brightness that exposure is judged by.
  */
-export function thumbnailOf(frame, side) {
-  const scale = Math.min(1, side / Math.max(frame.width, frame.height));
+export function thumbnailOf(frame) {
+  const scale = Math.min(1, THUMBNAIL_SIDE / Math.max(frame.width, frame.height));
   const width = Math.max(1, Math.round(frame.width * scale));
   const height = Math.max(1, Math.round(frame.height * scale));
   const { grey, warm, green } = shrink(frame, width, height);
