@@ -43,6 +43,8 @@ export const removeAllStored = async () => remove(photoFolder());
 
 /** Lets go of a temporary file. One that resists is swept at the next launch. */
 export function discard(uri) {
+  // For a pick of unknown type, Android's picker gives the original's `content:` URI, not a copy.
+  if (!uri.startsWith('file:')) return;
   try {
     remove(new File(uri));
   } catch {}

@@ -22,7 +22,9 @@ export async function makeThumbnail({ uri, width, height }) {
 }
 
 export async function copyWithoutMetadata(picture, format) {
-  const saved = await withImage(picture.uri, { limit: copySize(picture) }, (image) =>
+  // Android's gallery may not know a screenshot's size.
+  const limit = picture.width && picture.height ? copySize(picture) : undefined;
+  const saved = await withImage(picture.uri, { limit }, (image) =>
     image.saveAsync({ format, compress: COPY_QUALITY }),
   );
   return saved.uri;
