@@ -3,7 +3,7 @@ import { findPhotos } from '../search/find';
 import { followChanges, useLibrary } from './library';
 
 const TYPING_PAUSE_MS = 250;
-const TOPICS = ['photos', 'tags', 'text'];
+const TOPICS = ['photos', 'favourites', 'tags', 'text'];
 
 /** `text` once typing has paused, and a way to take it at once. */
 export function useSettledText(text) {

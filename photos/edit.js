@@ -18,4 +18,4 @@ export const saveLink = async (library, seq, typed) =>
   saveTexts(library, seq, { link: cleanLink(typed) });
 
 export const setFavourite = (library, seq, isFavourite) =>
-  library.change('photos', (sql) => updateFlag(sql, seq, 'favourite', isFavourite));
+  library.change('favourites', (sql) => updateFlag(sql, seq, 'favourite', isFavourite));

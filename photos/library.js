@@ -21,7 +21,8 @@ const DEFAULT_SETTINGS = {
 
 /**
  * The open library, which every rule takes first. A change names its topic, so that each screen
- * reloads only for what it shows: 'photos', 'tags', 'text', 'reading' or 'settings'.
+ * reloads only for what it shows: 'photos' (which there are, and on which side of the lock),
+ * 'favourites', 'tags', 'text', 'reading' or 'settings'.
  */
 export async function openLibrary() {
   const database = await openDatabase(await connect());

@@ -32,6 +32,10 @@
       html[data-theme='dark'] {
         color-scheme: dark;
       }
+      :focus-visible {
+        outline: 2px solid #fa4447;
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

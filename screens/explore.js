@@ -15,7 +15,7 @@ import { counted } from '../global/wording';
 import { loadAlbums, OPEN_PHOTOS } from '../photos/browse';
 
 export default function Explore({ navigation }) {
-  const albums = useLoaded(loadAlbums, OPEN_PHOTOS, ['photos', 'tags']);
+  const albums = useLoaded(loadAlbums, OPEN_PHOTOS, ['photos', 'favourites', 'tags']);
   const [editedTag, setEditedTag] = useState(null);
   if (!albums) return null;
 

@@ -13,7 +13,7 @@ import { byteSize, dateAndTime } from '../global/wording';
 import { loadPhoto } from '../photos/browse';
 
 const SIDE_BY_SIDE_FROM = 800;
-const TOPICS = ['photos', 'tags', 'text', 'reading'];
+const TOPICS = ['photos', 'favourites', 'tags', 'text', 'reading'];
 
 const loadWithSeq = async (library, request) => ({
   ...request,

@@ -50,6 +50,8 @@ const useStyles = themedStyles((colours) => ({
     width: 50,
     height: 50,
     borderRadius: 25,
+    borderWidth: 1,
+    borderColor: colours.disc,
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',

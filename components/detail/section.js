@@ -29,6 +29,7 @@ const useStyles = themedStyles((colours) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     paddingLeft: PADDING,
     paddingRight: 4,
   },

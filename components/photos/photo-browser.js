@@ -14,6 +14,9 @@ import PhotoGrid from './photo-grid';
 import ReadingStatus from './reading-status';
 import SelectionActions from './selection-actions';
 
+const topicsOf = ({ favourites, tagId, untagged }) =>
+  ['photos', favourites && 'favourites', (tagId || untagged) && 'tags'].filter(Boolean);
+
 /** A set, in the order of choosing, that drops photos which have left the album. */
 function useSelection(seqs) {
   const [chosen, setChosen] = useState(null);
@@ -38,7 +41,7 @@ function useSelection(seqs) {
 /** An album's grid with its selection mode. `scope` must keep its identity between renders. */
 export default function PhotoBrowser({ scope, whenEmpty, buttons = [], bottomInset = 0 }) {
   const navigation = useNavigation();
-  const seqs = useLoaded(loadAlbum, scope, ['photos', 'tags']);
+  const seqs = useLoaded(loadAlbum, scope, topicsOf(scope));
   const { selection, setChosen, toggle } = useSelection(seqs);
   const open = useCallback(
     (seq) => navigation.navigate('Photo', { scope, seq }),

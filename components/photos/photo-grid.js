@@ -11,7 +11,7 @@ const FEWEST_COLUMNS = 3;
 const WIDEST_TILE = 190;
 
 function GridRow({ seqs, load, selection, ...tileProps }) {
-  const tiles = useLoaded(load, seqs, ['photos']);
+  const tiles = useLoaded(load, seqs, ['photos', 'favourites']);
   return (
     <View style={styles.row}>
       {seqs.map((seq) => (

@@ -6,7 +6,8 @@ import { NoticeContext } from '../../global/notices';
 import { PADDING, RADIUS, themedStyles } from '../../global/theme';
 import Text from '../basics/text';
 
-const SHOWN_MS = 4000;
+const SHORTEST_MS = 3000;
+const MS_PER_LETTER = 50;
 const ABOVE_BARS = 128;
 
 /** A notice that comes while the app is locked waits until it is open. */
@@ -20,7 +21,7 @@ export default function Notices({ children }) {
   useEffect(() => {
     if (!notice || isCovered) return;
     AccessibilityInfo.announceForAccessibility(notice.text);
-    const timer = setTimeout(setNotice, SHOWN_MS, null);
+    const timer = setTimeout(setNotice, SHORTEST_MS + MS_PER_LETTER * notice.text.length, null);
     return () => clearTimeout(timer);
   }, [notice, isCovered]);
 

@@ -224,11 +224,13 @@ test('a forgotten passcode leads to a warned erase of everything', async () => {
   await prepareLocked();
   launch();
   await press('Forgot passcode');
+  expect(phone.isCoveredInSwitcher).toBe(true);
   await screen.findByText(/cannot be undone/);
   await press('Erase everything');
   await screen.findByText('No photos yet');
   expect(filesIn('Documents', 'photos')).toEqual([]);
   expect(phone.keychain.size).toBe(0);
+  expect(phone.isCoveredInSwitcher).toBe(false);
   relaunch();
   await screen.findByText('No photos yet');
 });

@@ -27,6 +27,11 @@ beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
   unboxPhone();
   Object.assign(phone, { stateListeners: new Set(), backListeners: new Set() });
+  globalThis.expo.modules.DevicePrivacy = {
+    async coverInAppSwitcher(isOn) {
+      phone.isCoveredInSwitcher = isOn;
+    },
+  };
   AppState.currentState = 'active';
   AppState.addEventListener = listenIn(phone.stateListeners);
   BackHandler.addEventListener = listenIn(phone.backListeners);
