@@ -1,24 +1,27 @@
 // Engines shrink what they are given, so a long picture is read as overlapping strips.
+import { scaled } from '../device/picture-sizes';
 
 const MOST_PIXELS = 16_000_000;
 const LONGEST_SIDE = 32_000;
-const WIDEST = 2048;
+const SHORTER_SIDE = 2048;
+// Long side over short side. A phone's screen is still read whole.
 const LONGEST_WHOLE = 2.5;
 const STRIP_SHAPE = 2;
 const SHORTEST_STRIP = 1280;
 const OVERLAP = 0.15;
+// Letters this large, as a share of the long side, are legible without strips.
+const LARGE_LETTERS = 1 / 80;
 
 /** The size at which a picture is held while it is read. */
-export function workingSize({ width, height }) {
-  const scale = Math.min(
-    1,
-    WIDEST / Math.min(width, height),
-    LONGEST_SIDE / Math.max(width, height),
-    Math.sqrt(MOST_PIXELS / (width * height)),
+export const workingSize = ({ width, height }) =>
+  scaled(
+    { width, height },
+    Math.min(
+      SHORTER_SIDE / Math.min(width, height),
+      LONGEST_SIDE / Math.max(width, height),
+      Math.sqrt(MOST_PIXELS / (width * height)),
+    ),
   );
-  const scaled = (side) => Math.max(1, Math.round(side * scale));
-  return { width: scaled(width), height: scaled(height) };
-}
 
 /** Regions { x, y, width, height } that cover a picture: a single one, unless it is long. */
 export function stripsOf({ width, height }) {
@@ -46,15 +49,34 @@ function sharedArea(a, b) {
   return Math.max(0, width) * Math.max(0, height);
 }
 
+const covers = (big, small) => sharedArea(big, small) > 0.7 * area(small);
+
 /** Joins the lines of successive strips. Of a line seen twice, the more complete sight stays. */
 export function mergeStrips(strips) {
-  const covers = (big, small) => sharedArea(big.box, small.box) > 0.7 * area(small.box);
   return strips.flatMap((lines, index) => {
     const [before = [], after = []] = [strips[index - 1], strips[index + 1]];
     return lines.filter(
-      (line) =>
-        !before.some((other) => area(other.box) >= area(line.box) && covers(other, line)) &&
-        !after.some((other) => area(other.box) > area(line.box) && covers(other, line)),
+      ({ box }) =>
+        !before.some((other) => area(other.box) >= area(box) && covers(other.box, box)) &&
+        !after.some((other) => area(other.box) > area(box) && covers(other.box, box)),
     );
   });
+}
+
+/** The lines of a whole picture, given `read`, which gives the lines in one region of it. */
+export async function readInStrips(size, read) {
+  const regions = stripsOf(size);
+  const strips = [];
+  for (const region of regions) strips.push(await read(region));
+  if (regions.length === 1) return strips[0];
+
+  // Every strip cuts a banner's large words, so those are taken from a look at the whole.
+  const isLarge = ({ width, height }) =>
+    Math.min(width, height) > LARGE_LETTERS * Math.max(size.width, size.height);
+  const isCut = (box) => regions.every((region) => sharedArea(region, box) < 0.9 * area(box));
+  const banners = (await read({ x: 0, y: 0, ...size })).filter(
+    ({ box }) => isLarge(box) && isCut(box),
+  );
+  const isInBanner = (line) => banners.some((banner) => covers(banner.box, line.box));
+  return [...banners, ...mergeStrips(strips).filter((line) => !isInBanner(line))];
 }

@@ -1,6 +1,15 @@
 import { latinOnly } from './latin-only';
 
+const OPPOSITE_TURNS = [
+  [0, 180],
+  [90, 270],
+];
+// A later turn must beat an earlier one by this factor, since most pictures are upright.
+const CLEARLY_MORE = 1.5;
+
 const lettersIn = (lines) => lines.reduce((sum, { text }) => sum + text.length, 0);
+
+const isConvincing = ({ lines, latin }) => latin >= 8 && latin > 0.6 * lettersIn(lines);
 
 /** Where a box in a region that was turned clockwise lies in the picture. */
 function boxInPicture({ x, y, width, height }, region, turn) {
@@ -14,7 +23,7 @@ function boxInPicture({ x, y, width, height }, region, turn) {
 }
 
 /** The lines of a region turned by `turn` degrees, with boxes in the picture's own pixels. */
-export async function readTurned(picture, region, turn) {
+export async function readTurned(picture, region, turn = 0) {
   const lines = await picture.read(region, turn);
   return lines.map((line) => ({ ...line, box: boxInPicture(line.box, region, turn) }));
 }
@@ -25,16 +34,13 @@ export async function readTurned(picture, region, turn) {
  */
 export async function readAtBestTurn(picture, region) {
   let best = null;
-  for (const opposites of [
-    [0, 180],
-    [90, 270],
-  ]) {
+  for (const opposites of OPPOSITE_TURNS) {
     for (const turn of opposites) {
       const lines = await readTurned(picture, region, turn);
       if (lines.length === 0) break;
       const latin = lettersIn(latinOnly(lines));
-      if (!best || latin > 1.5 * best.latin) best = { lines, latin };
-      if (best.latin > 0.6 * lettersIn(best.lines) && best.latin >= 8) return best.lines;
+      if (!best || latin > CLEARLY_MORE * best.latin) best = { lines, latin };
+      if (isConvincing(best)) return best.lines;
     }
   }
   return best?.lines ?? [];

@@ -2,8 +2,8 @@ import { area, smallestFrame } from './frames';
 import { surface, toPlanes } from './pixels';
 
 const STRIDE = 32;
-const INK = 0.3;
-const LEAST_CERTAINTY = 0.5;
+const INK = 0.2;
+const LEAST_CERTAINTY = 0.4;
 const LEAST_THICKNESS = 2;
 // The detector marks a shrunken core of each line, and this much growth undoes that.
 const GROWTH = 1.6;

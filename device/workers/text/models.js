@@ -22,18 +22,20 @@ async function network(bytes) {
   };
 }
 
+const fetchText = async (name) => new TextDecoder().decode(await fetchBytes(name));
+
 export async function loadModels() {
-  const [runtime, detector, recogniser, alphabet] = await Promise.all(
-    ['text-runtime.wasm', 'text-detector.onnx', 'text-recogniser.onnx', 'text-alphabet.txt'].map(
-      fetchBytes,
-    ),
-  );
+  const [runtime, detector, recogniser, letters, ...wordLists] = await Promise.all([
+    ...['text-runtime.wasm', 'text-detector.onnx', 'text-recogniser.onnx'].map(fetchBytes),
+    fetchText('text-alphabet.txt'),
+    ...[1, 2, 3].map((part) => fetchText(`text-words-${part}.json`)),
+  ]);
   // More threads would need cross-origin isolation headers, which a plain server doesn't send.
   Object.assign(env.wasm, { wasmBinary: runtime, numThreads: 1 });
-  const letters = new TextDecoder().decode(alphabet).trimEnd().split(/\r?\n/);
   return {
     detect: await network(detector),
     recognise: await network(recogniser),
-    alphabet: ['', ...letters, ' '],
+    alphabet: ['', ...letters.trimEnd().split(/\r?\n/), ' '],
+    knownWords: new Set(wordLists.flatMap((list) => JSON.parse(list))),
   };
 }

@@ -1,0 +1,3 @@
+import { storedText } from '../../../reading/stored-text';
+
+export default (pictures) => pictures.map(storedText);
