@@ -60,12 +60,12 @@ export function CameraPreview({ isTorchOn, onReady, onFault }) {
 
   useEffect(() => light(video.current, isTorchOn), [isTorchOn]);
 
-  // The picture's shape changes when the device is turned.
-  function announce({ currentTarget }) {
-    if (currentTarget.readyState < HTMLMediaElement.HAVE_CURRENT_DATA) return;
-    light(currentTarget, isTorchOn);
-    onReady(cameraOf(currentTarget));
-  }
+  // The video resizes when it starts and when the device is turned, each time before it has a frame.
+  const onResize = ({ currentTarget: element }) =>
+    element.requestVideoFrameCallback(() => {
+      light(element, isTorchOn);
+      onReady(cameraOf(element));
+    });
 
   return (
     <video
@@ -74,8 +74,7 @@ export function CameraPreview({ isTorchOn, onReady, onFault }) {
       muted
       playsInline
       aria-hidden
-      onLoadedData={announce}
-      onResize={announce}
+      onResize={onResize}
       style={{ position: 'absolute', width: '100%', height: '100%' }}
     />
   );

@@ -48,7 +48,7 @@ export default function CropEditor({ size, uri, frame, corners, onChange }) {
   return (
     <>
       <Picture testID="captured-picture" uri={uri} label="Captured picture" style={box} />
-      <CropShape size={size} points={points} />
+      <CropShape size={size} points={points} shade={0.45} />
       {HANDLES.map(renderHandle)}
       <Magnifier uri={uri} stage={size} box={box} points={points} focus={focus} />
     </>

@@ -78,11 +78,13 @@ export default function LiveCamera(props) {
         {(size) => {
           const { box } = placeIn(size, camera?.shape ?? USUAL_SHAPE);
           return (
-            <View testID="viewfinder" style={[styles.viewfinder, box]}>
-              <CameraPreview isTorchOn={isLit} onReady={onReady} onFault={onFault} />
-              {liveOutline && <LiveOutline outline={outline} view={box} />}
+            <>
+              <View style={[styles.viewfinder, box]}>
+                <CameraPreview isTorchOn={isLit} onReady={onReady} onFault={onFault} />
+                {liveOutline && <LiveOutline outline={outline} view={box} />}
+              </View>
               <Hint>{hintFor({ isCapturing, isWatching, outline, isOverdue })}</Hint>
-            </View>
+            </>
           );
         }}
       </Stage>

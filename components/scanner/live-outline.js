@@ -48,7 +48,6 @@ export default function LiveOutline({ outline, view: { width, height } }) {
     <Animated.View testID="live-outline" aria-hidden style={[StyleSheet.absoluteFill, fading]}>
       <Svg width={width} height={height}>
         <AnimatedPath
-          testID="live-outline-path"
           animatedProps={shape}
           fill={accent}
           fillOpacity={0.14}

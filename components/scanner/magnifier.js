@@ -34,7 +34,7 @@ export default function Magnifier({ uri, stage, box, points, focus }) {
       style={[styles.lens, { left, top, opacity: focus ? 1 : 0 }]}
     >
       <Picture uri={uri} style={picture} />
-      <CropShape size={LENS} points={points.map(enlarge)} />
+      <CropShape size={LENS} points={points.map(enlarge)} shade={0} />
       <View style={styles.rim} />
     </View>
   );
