@@ -12,7 +12,7 @@ const TONES = Uint8ClampedArray.from(
   (_, darkness) => 255 - (darkness - 15) * 1.42,
 );
 
-function fadeRow({ drawn, marks, rows }, opacities, width, y) {
+function fadeRow({ data: drawn, width }, { marks, rows }, opacities, y) {
   const runs = rows[y];
   for (let run = 0; run < runs.length; run += 3) {
     const darkest = (255.5 - 255 * opacities[wholeOf(marks, runs[run + 2])]) | 0;
@@ -23,7 +23,7 @@ function fadeRow({ drawn, marks, rows }, opacities, width, y) {
   }
 }
 
-function toneRow({ drawn }, { data, width }, pictures, y) {
+function toneRow(drawn, { data, width }, pictures, y) {
   const { values, cell } = pictures;
   const tones = TONES;
   const rowEnd = (y + 1) * width;
@@ -35,24 +35,24 @@ function toneRow({ drawn }, { data, width }, pictures, y) {
 }
 
 /**
- * Turns a grey page, which it uses up, into smooth black on white. `paperEdges` says which of the
+ * Turns a grey page into smooth black on white, in place. `paperEdges` says which of the
  * top, right, bottom and left sides may show a sliver of desk.
  */
 export function* enhance(page, paperEdges) {
   // Neighbours lie `step` pixels apart, so that the same page is judged alike at any resolution.
   const step = Math.max(1, Math.round(Math.sqrt(page.width * page.height) / 1200));
   const cell = 4 * step;
-  const { grain, pictures } = yield* stage(0, 0.45, removePaper(page, { cell, step }));
-  const floor = Math.max(12, 2.8 * grain);
-  const levels = yield* stage(0.45, 0.55, findThresholds(page, { cell, step, floor }));
-  const pen = yield* stage(0.55, 0.57, choosePen(page, levels.thresholds));
-  const traced = yield* stage(0.57, 0.92, trace(page, { ...levels, pen, step, floor, paperEdges }));
+  const { darkness, grain, floor, pictures } = yield* stage(0, 0.45, removePaper(page, cell));
+  const levels = yield* stage(0.45, 0.55, findThresholds(darkness, { cell, step, floor }));
+  const pen = yield* stage(0.55, 0.57, choosePen(darkness, levels.thresholds));
+  const drawing = trace(darkness, page.data, { ...levels, pen, step, floor, paperEdges });
+  const traced = yield* stage(0.57, 0.92, drawing);
   const { fineness } = pen;
   const opacities = yield* stage(0.92, 0.95, judge(traced.marks, page, { grain, step, fineness }));
   const touchUp = (y) => {
-    fadeRow(traced, opacities, page.width, y);
-    toneRow(traced, page, pictures, y);
+    fadeRow(page, traced, opacities, y);
+    toneRow(page.data, darkness, pictures, y);
   };
   yield* stage(0.95, 1, eachRow(page, touchUp));
-  return { ...page, data: traced.drawn };
+  return page;
 }

@@ -2,22 +2,24 @@
 // Each pixel blends four taps `gap` apart. A gap of 1 is bilinear sampling; a wider one also
 // averages, so that a reduced page does not shimmer. The caller keeps every tap inside the frame.
 
+// Grey is two parts green to one of red. Blue adds little to lightness, and most of the noise.
+const RED_SHARE = 1 / 3;
+
 export function greySampler({ data, width }, gap) {
   return {
     channels: 1,
-    Pixels: Uint8Array,
-    pack: (red, green, blue) => 0.3 * red + 0.59 * green + 0.11 * blue,
+    Pixels: Uint8ClampedArray,
+    pack: (red, green) => green + (red - green) * RED_SHARE,
     fill(page, at, count, x, y, dx, dy) {
       const bytes = data;
       const stride = width * 4;
       const right = gap * 4;
       const below = gap * stride;
-      const share = 1 / gap;
-      const lead = (gap - 1) / 2;
+      const redShare = RED_SHARE;
       for (const end = at + count; at < end; at++, x += dx, y += dy) {
         const column = x | 0;
         const row = y | 0;
-        const across = (x - column + lead) * share;
+        const across = x - column;
         const red = row * stride + column * 4;
         const upper = red + 1;
         const lower = upper + below;
@@ -25,10 +27,8 @@ export function greySampler({ data, width }, gap) {
         const greenBelow = bytes[lower];
         const top = green + (bytes[upper + right] - green) * across;
         const bottom = greenBelow + (bytes[lower + right] - greenBelow) * across;
-        // Cameras record detail in green and hue coarsely, so one tap is enough for the hue.
-        const hue = 0.3 * (bytes[red] - green) + 0.11 * (bytes[upper + 1] - green);
-        const grey = top + (bottom - top) * (y - row + lead) * share + hue + 0.5;
-        page[at] = grey < 0 ? 0 : grey > 255 ? 255 : grey | 0;
+        // Cameras record detail in green and hue coarsely, so one tap of red is enough.
+        page[at] = top + (bottom - top) * (y - row) + (bytes[red] - green) * redShare;
       }
     },
   };

@@ -49,79 +49,112 @@ function notePlace({ marks: { table }, edges, heaviest }, fields, y, start, end)
   else if (start === left || end > right) table[fields + CONTACT]++;
 }
 
-/** Draws one row, and returns its runs of dark pixels as [start, end, mark, start, end, ...]. */
-function traceRow(job, y) {
-  const { drawn, line, runs, cell, step, faintest } = job;
-  const { data, width } = job.page;
-  const { foot, middle, top, sharpen, edgeBonus } = job.pen;
+// Hermes copies every variable of a loop at each `break` and `continue`, so the pixel loops here
+// are kept apart, each in a small function.
+
+function nextDark(data, from, end, faintest) {
+  let at = from;
+  while (at < end && data[at] <= faintest) at++;
+  return at;
+}
+
+/** Draws from `start` until the ink ends. Returns that place, and leaves the run's sums in `run`. */
+function drawRun(
+  { page: { data, width }, drawn, line, cell, step, faintest, pen, run },
+  rowStart,
+  start,
+) {
+  const { foot, middle, top, sharpen, edgeBonus } = pen;
   const lighten = 127.5 / (middle - foot);
   const darken = 127.5 / (top - middle);
   const stride = step * width;
+  const rowEnd = rowStart + width;
+  let area = 0;
+  let slopes = 0;
+  let darknesses = 0;
+  let peak = 0;
+  // The last pixel's squared slope if it was ink, and otherwise 0.
+  let inkSlope = 0;
+  let at = start;
+  for (; at < rowEnd; at++) {
+    const darkness = data[at];
+    const left = data[at - step];
+    const right = data[at + step];
+    const up = data[at - stride];
+    const down = data[at + stride];
+    const slope = slopeOf(right - left, down - up);
+    const curvature = (4 * darkness - left - right - up - down) | 0;
+    const position = (at - rowStart) / cell;
+    const column = position | 0;
+    const before = line[column];
+    const threshold = before + (line[column + 1] - before) * (position - column);
+    const strength = (darkness + sharpen * curvature + edgeBonus * slope) / threshold;
+    const squaredSlope = slope * slope + 1;
+    if (strength <= foot || darkness <= faintest) break;
+
+    if (strength > middle) {
+      drawn[at] = (top - strength) * darken;
+      if (inkSlope === 0) {
+        run.crossings += 2;
+        run.crossingSlopes += squaredSlope;
+      }
+      inkSlope = squaredSlope;
+      area++;
+    } else {
+      drawn[at] = 255 - (strength - foot) * lighten;
+      run.crossingSlopes += inkSlope;
+      inkSlope = 0;
+    }
+    slopes += squaredSlope;
+    darknesses += darkness * darkness;
+    if (darkness > peak) peak = darkness;
+  }
+  run.crossingSlopes += inkSlope;
+  run.area = area;
+  run.slopes = slopes;
+  run.darknesses = darknesses;
+  run.peak = peak;
+  return at;
+}
+
+/** Adds the run just drawn to its mark, and to the row's list. */
+function keepRun(job, y, start, end) {
+  const mark = joinAbove(job, start, end);
+  const {
+    run,
+    runs,
+    marks: { table },
+  } = job;
+  const fields = mark * FIELDS;
+  table[fields + AREA] += run.area;
+  table[fields + CROSSINGS] += run.crossings;
+  table[fields + CROSSING_SLOPES] += run.crossingSlopes;
+  table[fields + SLOPES] += run.slopes;
+  table[fields + DARKNESSES] += run.darknesses;
+  if (run.peak > table[fields + PEAK]) table[fields + PEAK] = run.peak;
+  run.crossings = run.crossingSlopes = 0;
+  notePlace(job, fields, y, start, end);
+  runs[job.listed++] = start;
+  runs[job.listed++] = end;
+  runs[job.listed++] = mark;
+}
+
+/** Draws one row, and returns its runs of dark pixels as [start, end, mark, start, end, ...]. */
+function traceRow(job, y) {
+  const {
+    faintest,
+    page: { data, width },
+  } = job;
   const rowStart = y * width;
   const rowEnd = rowStart + width;
-  let length = 0;
-  for (let at = rowStart; at < rowEnd; at++) {
-    if (data[at] <= faintest) continue;
-    const start = at - rowStart;
-    let area = 0;
-    let crossings = 0;
-    let crossingSlopes = 0;
-    let slopes = 0;
-    let darknesses = 0;
-    let peak = 0;
-    let inkSlope = -1;
-    for (; at < rowEnd; at++) {
-      const darkness = data[at];
-      if (darkness <= faintest) break;
-      const left = data[at - step];
-      const right = data[at + step];
-      const up = data[at - stride];
-      const down = data[at + stride];
-      const slope = slopeOf(right - left, down - up);
-      const curvature = (4 * darkness - left - right - up - down) | 0;
-      const position = (at - rowStart) / cell;
-      const column = position | 0;
-      const before = line[column];
-      const threshold = before + (line[column + 1] - before) * (position - column);
-      const strength = (darkness + sharpen * curvature + edgeBonus * slope) / threshold;
-      if (strength <= foot) break;
-
-      const squaredSlope = slope * slope;
-      if (strength > middle) {
-        drawn[at] = strength < top ? ((top - strength) * darken) | 0 : 0;
-        area++;
-        if (inkSlope < 0) {
-          crossings += 2;
-          crossingSlopes += squaredSlope;
-        }
-        inkSlope = squaredSlope;
-      } else {
-        drawn[at] = (255.5 - (strength - foot) * lighten) | 0;
-        if (inkSlope > 0) crossingSlopes += inkSlope;
-        inkSlope = -1;
-      }
-      slopes += squaredSlope;
-      darknesses += darkness * darkness;
-      if (darkness > peak) peak = darkness;
-    }
-    const end = at - rowStart;
-    if (end === start) continue;
-
-    const mark = joinAbove(job, start, end);
-    const { table } = job.marks;
-    const fields = mark * FIELDS;
-    table[fields + AREA] += area;
-    table[fields + CROSSINGS] += crossings;
-    table[fields + CROSSING_SLOPES] += inkSlope > 0 ? crossingSlopes + inkSlope : crossingSlopes;
-    table[fields + SLOPES] += slopes;
-    table[fields + DARKNESSES] += darknesses;
-    if (peak > table[fields + PEAK]) table[fields + PEAK] = peak;
-    notePlace(job, fields, y, start, end);
-    runs[length++] = start;
-    runs[length++] = end;
-    runs[length++] = mark;
+  job.passed = job.listed = 0;
+  let start = nextDark(data, rowStart, rowEnd, faintest);
+  while (start < rowEnd) {
+    const end = drawRun(job, rowStart, start);
+    if (end > start) keepRun(job, y, start - rowStart, end - rowStart);
+    start = nextDark(data, end + 1, rowEnd, faintest);
   }
-  return runs.slice(0, length);
+  return job.runs.slice(0, job.listed);
 }
 
 /** The outermost rows and columns, with any side that is not a paper's edge moved far away. */
@@ -131,10 +164,10 @@ function edgesOf({ width, height }, paperEdges) {
 }
 
 /**
- * Draws everything darker than its threshold with the pen, and gathers it into marks on the way.
- * Returns the `drawn` pixels, the `marks`, and each row's runs in `rows`.
+ * Draws on `drawn` whatever in a page of darknesses nears its threshold, and gathers it into marks
+ * on the way. Returns the `marks`, and each row's runs in `rows`.
  */
-export function* trace(page, { thresholds, heaviest, pen, step, floor, paperEdges }) {
+export function* trace(page, drawn, { thresholds, heaviest, pen, step, floor, paperEdges }) {
   const job = {
     page,
     heaviest,
@@ -143,20 +176,21 @@ export function* trace(page, { thresholds, heaviest, pen, step, floor, paperEdge
     cell: thresholds.cell,
     faintest: floor * 0.7,
     edges: edgesOf(page, paperEdges),
-    drawn: new Uint8Array(page.data.length),
+    drawn,
     marks: noMarks(),
     line: new Float32Array(thresholds.width),
     runs: new Int32Array(3 * page.width),
     above: new Int32Array(0),
     passed: 0,
+    listed: 0,
+    run: { area: 0, crossings: 0, crossingSlopes: 0, slopes: 0, darknesses: 0, peak: 0 },
   };
   const rows = [];
   yield* eachRow({ width: page.width * 2, height: page.height }, (y) => {
-    job.drawn.fill(255, y * page.width, (y + 1) * page.width);
+    drawn.fill(255, y * page.width, (y + 1) * page.width);
     readLine(thresholds, y, job.line);
-    job.passed = 0;
     job.above = traceRow(job, y);
     rows.push(job.above);
   });
-  return { drawn: job.drawn, marks: job.marks, rows };
+  return { marks: job.marks, rows };
 }

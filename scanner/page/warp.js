@@ -3,7 +3,7 @@ import { eachRow } from './bands';
 import { colourSampler, greySampler } from './samplers';
 
 // Perspective is worked out exactly this many times a row, and is a straight walk in between.
-const SPANS_PER_ROW = 48;
+const SPANS_PER_ROW = 32;
 
 /** How far apart a sampler's taps lie: about half of a page pixel's footprint in the frame. */
 function tapGap(frame, [topLeft, topRight, bottomRight, bottomLeft], { width }) {
@@ -74,5 +74,5 @@ export function* warp(frame, corners, size, colour) {
   const pixels = new sampler.Pixels(size.width * size.height);
   const job = { frame, map, size, gap, sampler, paper, pixels };
   yield* eachRow(size, (row) => warpRow(job, row));
-  return { data: new Uint8Array(pixels.buffer), ...size, channels: sampler.channels };
+  return { data: new Uint8ClampedArray(pixels.buffer), ...size, channels: sampler.channels };
 }
