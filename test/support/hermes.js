@@ -15,10 +15,11 @@ const BINARIES = {
 function compile(entryFile) {
   const { outputFiles } = buildSync({
     stdin: {
-      contents: `import entry from ${JSON.stringify(resolve(entryFile))}; globalThis.entry = entry;`,
+      contents: `import './test/support/hermes-globals'; import entry from ${JSON.stringify(resolve(entryFile))}; globalThis.entry = entry;`,
       resolveDir: '.',
     },
     bundle: true,
+    external: ['expo-*'],
     write: false,
   });
   return transformSync(outputFiles[0].text, {
@@ -43,7 +44,8 @@ export function runInHermes(entryFile, input = null) {
   try {
     const script = join(folder, 'script.js');
     const argument = `JSON.parse(${JSON.stringify(JSON.stringify(input))})`;
-    writeFileSync(script, `${compile(entryFile)}\nprint(JSON.stringify(entry(${argument})));`);
+    const call = `print(JSON.stringify(entry(${argument})));`;
+    writeFileSync(script, `${compile(entryFile)}\n${call}`);
     const hermes = resolve('node_modules/hermes-engine-cli', BINARIES[process.platform]);
     const printed = execFileSync(hermes, ['-O', '-w', script], {
       encoding: 'utf8',
