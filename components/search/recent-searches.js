@@ -23,7 +23,11 @@ export default function RecentSearches({ onChoose }) {
     );
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+    >
       <View style={styles.line}>
         <Text variant="heading" role="heading" style={styles.words}>
           Recent searches

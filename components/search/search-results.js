@@ -38,6 +38,7 @@ export default function SearchResults({ scope, criteria, bottomInset = 0, onOpen
       onEndReached={loadMore}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
       contentContainerStyle={[styles.list, { paddingBottom: PADDING + bottomInset }]}
     />

@@ -173,3 +173,16 @@ test('a photo finishing its reading does not reload the grid', async ({ app, pag
   expect(statements).not.toMatch(/thumbName|json_group_array\(seq\)/);
   expect(await sources()).toEqual(before);
 });
+
+test('the grid keeps its place across a photo and another tab', async ({ app, page }) => {
+  await app.setAway(true);
+  await app.importFiles(await plainPictures(30));
+  const grid = page.getByTestId('photo-grid');
+  await grid.evaluate((list) => (list.scrollTop = 500));
+  await page.mouse.click(60, 400);
+  await app.press('Back');
+  await app.openTab('Explore');
+  await app.openTab('Library');
+  await expect(grid).toHaveJSProperty('scrollTop', 500);
+  await expect(app.tiles.locator('img')).toHaveCount(30);
+});

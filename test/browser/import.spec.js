@@ -102,3 +102,20 @@ test('a full device says so, keeps nothing of the file, and works again with roo
   await app.importFiles([file]);
   await expect(app.tiles).toHaveCount(1);
 });
+
+test('a HEIC is shown and read, through a decoder that loads only for it', async ({
+  app,
+  page,
+}) => {
+  const decoders = [];
+  page
+    .context()
+    .on('request', (request) => request.url().includes('libheif') && decoders.push(request));
+  await app.importFiles(await plainPictures(1));
+  expect(decoders).toEqual([]);
+  await app.importFiles(['test/fixtures/bakery-open.heic']);
+  expect(decoders).not.toEqual([]);
+  await app.tiles.first().click();
+  await expect(page.getByTestId('zoom-view').locator('img')).toHaveJSProperty('naturalWidth', 600);
+  await expect(page.getByTestId('recognised-text')).toHaveText('BAKERY OPEN', { timeout: 120_000 });
+});
