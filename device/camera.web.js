@@ -61,11 +61,8 @@ export function CameraPreview({ isTorchOn, onReady, onFault }) {
   useEffect(() => light(video.current, isTorchOn), [isTorchOn]);
 
   // The video resizes when it starts and when the device is turned, each time before it has a frame.
-  const onResize = ({ currentTarget: element }) =>
-    element.requestVideoFrameCallback(() => {
-      light(element, isTorchOn);
-      onReady(cameraOf(element));
-    });
+  const onResize = ({ target }) =>
+    target.requestVideoFrameCallback(() => onReady(cameraOf(target)));
 
   return (
     <video

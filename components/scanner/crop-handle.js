@@ -4,6 +4,7 @@ import { centreOf, minus } from '../../scanner/editing/points';
 import { distance } from '../../scanner/geometry';
 
 const CORNER_TARGET = 56;
+const ROOM_FOR_A_BAR = 84;
 // In points: a key press, one with Shift, and a screen reader's action.
 const [FINE_STEP, LARGE_STEP, SPOKEN_STEP] = [2, 16, 8];
 
@@ -15,9 +16,8 @@ const ACTIONS = [
 ];
 
 /** A corner's target is a square on it. A side's runs along its whole length. */
-function targetOn(points) {
+function targetOn(points, isSide) {
   const [x, y] = centreOf(points);
-  const isSide = points.length === 2;
   const width = isSide ? Math.max(TOUCH, distance(...points)) : CORNER_TARGET;
   const height = isSide ? TOUCH : CORNER_TARGET;
   const [alongX, alongY] = minus(points.at(-1), points[0]);
@@ -31,6 +31,8 @@ function targetOn(points) {
  */
 export default function CropHandle({ label, points, share, outward, isHeld, onNudge, ...props }) {
   const styles = useStyles();
+  const isSide = points.length === 2;
+  const isCrowded = isSide && distance(...points) < ROOM_FOR_A_BAR;
   const [across, down] = share.map((part) => Math.round(part * 100));
   const directions = { ...DIRECTIONS, increment: outward, decrement: minus([0, 0], outward) };
   const nudge = (name, step) => onNudge(directions[name].map((part) => part * step));
@@ -55,10 +57,10 @@ export default function CropHandle({ label, points, share, outward, isHeld, onNu
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName, SPOKEN_STEP)}
       onKeyDown={onKeyDown}
-      style={[styles.target, targetOn(points)]}
+      style={[styles.target, targetOn(points, isSide)]}
       {...props}
     >
-      <View style={[points.length === 2 ? styles.bar : styles.ring, isHeld && styles.held]} />
+      {!isCrowded && <View style={[isSide ? styles.bar : styles.ring, isHeld && styles.held]} />}
     </View>
   );
 }

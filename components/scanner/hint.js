@@ -28,6 +28,7 @@ const useStyles = themedStyles((colours) => ({
     pointerEvents: 'none',
   },
   pill: {
+    maxWidth: 280,
     paddingHorizontal: PADDING,
     paddingVertical: 8,
     borderRadius: 20,

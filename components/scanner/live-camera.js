@@ -20,8 +20,8 @@ const NOT_TAKEN = 'The camera could not take the picture. Try again.';
 
 function hintFor({ isCapturing, isWatching, outline, isOverdue }) {
   if (isCapturing) return 'Hold still…';
-  if (!isWatching) return null;
-  if (outline) return 'Page found';
+  // A hint would cover the foot of a page, so the title says that one is found.
+  if (!isWatching || outline) return null;
   return isOverdue ? 'No edges yet. Try a darker surface, or capture anyway.' : 'Point at a page';
 }
 
@@ -51,6 +51,7 @@ export default function LiveCamera(props) {
     onPicture(picture);
   }
 
+  const title = outline && liveOutline ? 'Page found' : 'Scan';
   const isLit = torch.isOn && Boolean(camera?.hasTorch);
   const torchButton = (
     <IconButton
@@ -73,7 +74,7 @@ export default function LiveCamera(props) {
     />
   );
   return (
-    <Step title="Scan" exit={exit} tool={torchButton} footer={controls}>
+    <Step title={title} exit={exit} tool={torchButton} footer={controls}>
       <Stage>
         {(size) => {
           const { box } = placeIn(size, camera?.shape ?? USUAL_SHAPE);

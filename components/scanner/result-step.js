@@ -55,7 +55,9 @@ export default function ResultStep({ draft, onChange, onRetake, onSaved }) {
       onPress: toggleColour,
     },
   ];
-  const next = { title: 'Save', onPress: () => run(save) };
+  // "Save" lies where "Apply" did, and a double tap should not save a page unseen.
+  const isUnseen = !preview && !previewProblem;
+  const next = { title: 'Save', disabled: isSaving || isUnseen, onPress: () => run(save) };
   const trouble = problem ? `Not saved. ${problem}` : previewProblem;
   return (
     <Step

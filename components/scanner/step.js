@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { themedStyles, TOUCH } from '../../global/theme';
 import { useKeys } from '../../global/use-keys';
@@ -12,6 +13,11 @@ import Text from '../basics/text';
 export default function Step({ title, exit, tool, footer, children }) {
   const styles = useStyles();
   useKeys({ Back: () => exit.disabled || exit.onPress() });
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <SafeAreaView style={styles.step}>
       <View style={styles.bar}>

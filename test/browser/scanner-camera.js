@@ -8,8 +8,8 @@ import { cameraFlags, driveScanner, trackResources } from './scanner-driver';
 /** `scanner.film(bytes)` opens the scanner on a camera that plays those JPEG frames in a loop. */
 export const test = base.extend({
   filmFile: [
-    async ({}, provide) => {
-      const folder = mkdtempSync(path.join(tmpdir(), 'film-'));
+    async ({ browserName }, provide) => {
+      const folder = mkdtempSync(path.join(tmpdir(), `${browserName}-film-`));
       await provide(path.join(folder, 'camera.mjpeg'));
       rmSync(folder, { recursive: true });
     },

@@ -23,6 +23,16 @@ test('check 8: a denied camera is explained, and checked again on return', async
   await expect(app.text('Camera access is off')).toHaveCount(0);
 });
 
+test('a device with no camera says so', async ({ app }) => {
+  await app.page.evaluate(() => {
+    const none = new DOMException('Requested device not found', 'NotFoundError');
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(none);
+  });
+  await driveScanner(app).open();
+  await expect(app.text('No camera found')).toBeVisible();
+  await expect(app.button('Choose a photo')).toBeVisible();
+});
+
 test('a chosen photo takes the same steps, and a bad file is refused', async ({ app }) => {
   const scanner = driveScanner(app);
   const size = { width: 900, height: 1200 };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { moveHandle } from '../../../scanner/editing/crop';
 import { placeIn, turnedSize } from '../../../scanner/editing/mapping';
 import { distance, fullFrame, isUsableQuad } from '../../../scanner/geometry';
