@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { onErrand } from './errands';
 import { sizeOf } from './files';
@@ -14,9 +15,12 @@ const describe = (result) =>
     })),
   );
 
+let isPicking = false;
+
 /** Temporary copies of the chosen pictures. The system picker needs no permission. */
-export const pickPictures = ({ multiple }) =>
-  onErrand(() =>
+export async function pickPictures({ multiple }) {
+  isPicking = true;
+  const picking = onErrand(() =>
     launchImageLibraryAsync({
       mediaTypes: ['images'],
       allowsMultipleSelection: multiple,
@@ -24,7 +28,14 @@ export const pickPictures = ({ multiple }) =>
       // Anything less than 1 would recompress the original.
       quality: 1,
     }),
-  ).then(describe);
+  );
+  return describe(await picking.finally(() => (isPicking = false)));
+}
 
-/** What was picked while Android had destroyed the app's activity. */
-export const takeInterruptedPick = () => getPendingResultAsync().then(describe);
+/** What was picked while Android had destroyed the app's activity. Call it as the screens start. */
+export async function takeInterruptedPick() {
+  // If the process outlived the activity, Expo never settles that pick, and answers every later
+  // one as cancelled until its modules are made anew.
+  if (isPicking) await reloadAppAsync('A pick outlived its activity');
+  return describe(await getPendingResultAsync());
+}

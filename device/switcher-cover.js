@@ -1,5 +1,5 @@
-import { requireOptionalNativeModule } from 'expo';
+import { requireNativeModule } from 'expo';
 
 /** While it is on, the app switcher shows no picture of the app. See modules/device-privacy. */
 export const coverInAppSwitcher = (isOn) =>
-  requireOptionalNativeModule('DevicePrivacy')?.coverInAppSwitcher(isOn);
+  requireNativeModule('DevicePrivacy').coverInAppSwitcher(isOn);
