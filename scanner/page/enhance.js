@@ -12,12 +12,23 @@ const TONES = Uint8ClampedArray.from(
   (_, darkness) => 255 - (darkness - 15) * 1.42,
 );
 
-function fadeRow({ data: drawn, width }, { marks, rows }, opacities, y) {
+function fadeRow(drawn, { data, width }, { marks, rows }, verdicts, y) {
   const runs = rows[y];
   for (let run = 0; run < runs.length; run += 3) {
-    const darkest = (255.5 - 255 * opacities[wholeOf(marks, runs[run + 2])]) | 0;
-    if (darkest === 0) continue;
+    const mark = wholeOf(marks, runs[run + 2]);
+    const grey = 255 - 255 * verdicts.opacities[mark];
+    if (grey === 0) continue;
+    const coreGrey = 255 - 255 * verdicts.coreOpacities[mark];
+    const coreLevel = verdicts.coreLevels[mark] || 1;
     for (let at = y * width + runs[run], end = y * width + runs[run + 1]; at < end; at++) {
+      // The core's outline is smoothed over the last quarter of the way to its level.
+      const shortfall = 4 - (4 * data[at]) / coreLevel;
+      const darkest =
+        shortfall >= 1
+          ? grey
+          : shortfall <= 0
+            ? coreGrey
+            : coreGrey + (grey - coreGrey) * shortfall;
       if (drawn[at] < darkest) drawn[at] = darkest;
     }
   }
@@ -48,9 +59,9 @@ export function* enhance(page, paperEdges) {
   const drawing = trace(darkness, page.data, { ...levels, pen, step, floor, paperEdges });
   const traced = yield* stage(0.57, 0.92, drawing);
   const { fineness } = pen;
-  const opacities = yield* stage(0.92, 0.95, judge(traced.marks, page, { grain, step, fineness }));
+  const verdicts = yield* stage(0.92, 0.95, judge(traced.marks, page, { grain, step, fineness }));
   const touchUp = (y) => {
-    fadeRow(page, traced, opacities, y);
+    fadeRow(page.data, darkness, traced, verdicts, y);
     toneRow(page.data, darkness, pictures, y);
   };
   yield* stage(0.95, 1, eachRow(page, touchUp));

@@ -6,6 +6,8 @@ import { ramp } from './pen';
 
 // Judging one mark costs about as much as this many pixels.
 const MARK_COST = 40;
+// A mark's core is what reaches this share of its darkest pixel.
+const CORE_SHARE = 0.6;
 
 /** A sliver of desk or a fingertip: it runs along the paper's edge and never gets far from it. */
 function isDesk({ contact, inset }, { shortSide }) {
@@ -65,23 +67,33 @@ function opacityOf(mark, print, scale) {
     bulk(0.6 * print.width ** 2, 0.2);
   // Fine print is drawn gently, so keeping a doubtful mark there does little harm.
   const standard = 0.66 - 0.25 * scale.fineness;
-  const isLikePrint = ramp(likeness, standard - 0.08, standard + 0.08);
+  const isLikePrint =
+    (ramp(likeness, standard - 0.26, standard) + ramp(likeness, standard, standard + 0.08)) / 2;
   const isPenStroke = ramp(mark.wiriness * bulk(4 * scale.speck, 0.3), 0.76, 0.88);
   const isClear = ramp(clearanceOf(mark, scale) * bulk(scale.speck / 2, 0.3), 0.75, 1.15);
   const hasEdge = ramp(mark.slope, 8, 16);
   return Math.max(isLikePrint, isPenStroke) * isClear * hasEdge;
 }
 
-/** Returns each mark's opacity. */
+/** A word on a tint or a stain is one soft mark with it, but a few steep edges betray the word. */
+function coreOpacityOf(mark, print, scale) {
+  const size = mark.area / Math.max(2 * scale.speck, 2 * print.width ** 2);
+  const isSteep = ramp(mark.steepest / print.slope, 0.5, 1.3);
+  return isSteep * ramp(clearanceOf(mark, scale), 1.5, 2) * ramp(size, 0.5, 1);
+}
+
+/** For each mark, gives `opacities`, and `coreOpacities` for its pixels darker than `coreLevels`. */
 export function* judge(marks, { width, height }, { grain, step, fineness }) {
   const speck = 12 * step * step * (1 - 0.75 * fineness);
   const scale = { grain, step, fineness, speck, shortSide: Math.min(width, height) };
   const strongest = yield* stage(0, 0.3, strongestPrint(marks, scale));
   const print = yield* stage(0.3, 0.6, ordinaryPrint(marks, scale, strongest));
-  const opacities = new Float32Array(marks.count);
+  const [opacities, coreOpacities, coreLevels] = [0, 1, 2].map(() => new Float32Array(marks.count));
   const judgeOne = (mark, index) => {
     opacities[index] = opacityOf(mark, print, scale);
+    coreOpacities[index] = Math.max(opacities[index], coreOpacityOf(mark, print, scale));
+    coreLevels[index] = CORE_SHARE * mark.peak;
   };
   yield* stage(0.6, 1, eachMark(marks, scale, judgeOne));
-  return opacities;
+  return { opacities, coreOpacities, coreLevels };
 }

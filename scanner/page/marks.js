@@ -12,7 +12,8 @@ export const CONTACT = 5;
 export const PEAK = 6;
 export const RIVAL = 7;
 export const INSET = 8;
-export const FIELDS = 9;
+export const STEEPEST = 9;
+export const FIELDS = 10;
 
 export function noMarks() {
   return { count: 0, parents: new Int32Array(1024), table: new Float32Array(1024 * FIELDS) };
@@ -63,6 +64,7 @@ export function describe({ parents, table }, mark) {
     // How often a row of pixels enters or leaves the ink, and how steeply.
     crossings,
     slope: Math.sqrt(table[at + CROSSING_SLOPES] / crossings),
+    steepest: table[at + STEEPEST],
     // Slope against darkness over the whole mark: high for a thin, sharp stroke, however faint.
     wiriness: Math.sqrt(table[at + SLOPES] / table[at + DARKNESSES]),
     // Its darkest pixel, and the darkest ink near it.

@@ -40,7 +40,7 @@ export function* choosePen(page, thresholds) {
   yield* eachRow(rows, (row) => measureRuns(page, thresholds, row * cell, sums));
   const strokeWidth = Math.exp(sums.logLength / sums.weight);
   // On a tiny page letters run together, and seem wider than they are.
-  const fineness = Math.max(ramp(strokeWidth, 3.6, 2.5), ramp(page.data.length, 220e3, 120e3));
+  const fineness = Math.max(ramp(strokeWidth, 3.6, 2.5), ramp(page.data.length, 270e3, 170e3));
   const blend = (key) => [key, FIRM[key] + fineness * (FINE[key] - FIRM[key])];
   return { ...Object.fromEntries(Object.keys(FIRM).map(blend)), fineness };
 }

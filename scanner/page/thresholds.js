@@ -55,7 +55,9 @@ export function* findThresholds(page, { cell, step, floor }) {
   const heaviest = yield* stage(0.9, 1, filter(ink, largest, 3, 4));
   const values = ink.values.map((peak, at) => {
     const edge = edges.values[at] / (weights.values[at] || 1);
-    return Math.max(floor, EDGE_SHARE * edge + INK_SHARE * peak);
+    // Inside a filled area there are no edges, and the ceiling keeps it black.
+    const ceiling = Math.min(0.55 * peak, 105);
+    return Math.max(floor, Math.min(ceiling, EDGE_SHARE * edge + INK_SHARE * peak));
   });
   return { thresholds: { ...peaks, values }, heaviest };
 }

@@ -14,6 +14,7 @@ import {
   PEAK,
   RIVAL,
   SLOPES,
+  STEEPEST,
   wholeOf,
 } from './marks';
 import { slopeOf } from './thresholds';
@@ -73,6 +74,7 @@ function drawRun(
   let slopes = 0;
   let darknesses = 0;
   let peak = 0;
+  let steepest = 0;
   // The last pixel's squared slope if it was ink, and otherwise 0.
   let inkSlope = 0;
   let at = start;
@@ -108,12 +110,14 @@ function drawRun(
     slopes += squaredSlope;
     darknesses += darkness * darkness;
     if (darkness > peak) peak = darkness;
+    if (slope > steepest) steepest = slope;
   }
   run.crossingSlopes += inkSlope;
   run.area = area;
   run.slopes = slopes;
   run.darknesses = darknesses;
   run.peak = peak;
+  run.steepest = steepest;
   return at;
 }
 
@@ -132,6 +136,7 @@ function keepRun(job, y, start, end) {
   table[fields + SLOPES] += run.slopes;
   table[fields + DARKNESSES] += run.darknesses;
   if (run.peak > table[fields + PEAK]) table[fields + PEAK] = run.peak;
+  if (run.steepest > table[fields + STEEPEST]) table[fields + STEEPEST] = run.steepest;
   run.crossings = run.crossingSlopes = 0;
   notePlace(job, fields, y, start, end);
   runs[job.listed++] = start;
@@ -183,7 +188,15 @@ export function* trace(page, drawn, { thresholds, heaviest, pen, step, floor, pa
     above: new Int32Array(0),
     passed: 0,
     listed: 0,
-    run: { area: 0, crossings: 0, crossingSlopes: 0, slopes: 0, darknesses: 0, peak: 0 },
+    run: {
+      area: 0,
+      crossings: 0,
+      crossingSlopes: 0,
+      slopes: 0,
+      darknesses: 0,
+      peak: 0,
+      steepest: 0,
+    },
   };
   const rows = [];
   yield* eachRow({ width: page.width * 2, height: page.height }, (y) => {
