@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/basics/icon';
 import IconButton from '../components/basics/icon-button';
 import { useSettings } from '../global/library';
+import { useLock } from '../global/lock';
 import { TITLE_FONT, useColours } from '../global/theme';
 import { LOCKED_PHOTOS } from '../photos/browse';
 import Explore from '../screens/explore';
@@ -16,10 +17,15 @@ const ICONS = { Library: 'image-multiple', Explore: 'tag-multiple', Search: 'mag
 
 function HeaderButtons({ navigation, route }) {
   const { lockEnabled } = useSettings();
-  const openFolder = () =>
-    lockEnabled
-      ? navigation.navigate('LockedFolder', { scope: LOCKED_PHOTOS })
-      : navigation.navigate('Passcode', { purpose: 'set' });
+  const { setFolderOpen } = useLock();
+
+  function openFolder() {
+    if (!lockEnabled) return navigation.navigate('Passcode', { purpose: 'set' });
+    // A check that succeeded just after its prompt was left must not count for this visit.
+    setFolderOpen(false);
+    navigation.navigate('LockedFolder', { scope: LOCKED_PHOTOS });
+  }
+
   return (
     <>
       {route.name === 'Library' && (

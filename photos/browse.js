@@ -18,8 +18,7 @@ export const loadAlbums = ({ database }, scope) =>
 
 export async function loadTiles({ database }, { scope, seqs }) {
   const tiles = await database.read((sql) => selectTiles(sql, scope, seqs));
-  const bySeq = new Map(tiles.map((tile) => [tile.seq, tile]));
-  return seqs.map((seq) => bySeq.get(seq) ?? null);
+  return new Map(tiles.map((tile) => [tile.seq, tile]));
 }
 
 export const loadPhotos = ({ database }, { scope, seqs }) =>

@@ -33,7 +33,7 @@
         color-scheme: dark;
       }
       :focus-visible {
-        outline: 2px solid #fa4447;
+        outline: 2px solid light-dark(#414d63, #ffffff);
         outline-offset: -2px;
       }
     </style>

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import FolderGate from '../components/lock/folder-gate';
 import { SchemeContext, useColours } from '../global/theme';
@@ -15,7 +16,7 @@ import Scanner from '../screens/scanner';
 import Settings from '../screens/settings';
 
 // Off by default in a browser, where hidden tabs would then stay in the keyboard's path.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 

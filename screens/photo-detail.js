@@ -7,6 +7,7 @@ import Annotations from '../components/detail/annotations';
 import PhotoActions from '../components/detail/photo-actions';
 import PhotoViewer from '../components/detail/photo-viewer';
 import TextSection from '../components/detail/text-section';
+import { useIsCovered } from '../global/covered';
 import { useLoaded } from '../global/library';
 import { useNeighbours } from '../global/use-neighbours';
 import { byteSize, dateAndTime } from '../global/wording';
@@ -36,6 +37,8 @@ export default function PhotoDetail({ navigation, route }) {
   const { previous, next, position, dropCurrent } = useNeighbours(route.params, seq);
   const [isEnlarged, setEnlarged] = useState(false);
   const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  // The header is outside the folder's cover, and must not count the photos in it.
+  const title = (!useIsCovered() && position) || 'Photo';
   const stepTo = (other) => other && (() => navigation.setParams({ seq: other }));
 
   // A photo that was deleted, locked or unlocked has left this list: its neighbour takes over.
@@ -50,7 +53,7 @@ export default function PhotoDetail({ navigation, route }) {
 
   useEffect(() => {
     navigation.setOptions({
-      title: position ?? 'Photo',
+      title,
       headerRight: () => (
         <IconButton
           icon={isEnlarged ? 'arrow-collapse' : 'arrow-expand'}
@@ -59,7 +62,7 @@ export default function PhotoDetail({ navigation, route }) {
         />
       ),
     });
-  }, [navigation, position, isEnlarged]);
+  }, [navigation, title, isEnlarged]);
 
   if (!photo) return null;
   return (

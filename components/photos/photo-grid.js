@@ -1,7 +1,6 @@
-import DataLoader from 'dataloader';
-import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, VirtualizedList } from 'react-native';
-import { useLibrary, useLoaded } from '../../global/library';
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useLoaded } from '../../global/library';
 import { PADDING } from '../../global/theme';
 import { loadTiles } from '../../photos/browse';
 import PhotoTile from './photo-tile';
@@ -9,58 +8,52 @@ import PhotoTile from './photo-tile';
 const GAP = 4;
 const FEWEST_COLUMNS = 3;
 const WIDEST_TILE = 190;
+const ROWS_IN_A_STEP = 3;
 
-function GridRow({ seqs, load, selection, ...tileProps }) {
-  const tiles = useLoaded(load, seqs, ['photos', 'favourites']);
-  return (
-    <View style={styles.row}>
-      {seqs.map((seq) => (
-        <PhotoTile
-          key={seq}
-          tile={tiles?.find((tile) => tile?.seq === seq)}
-          isSelected={selection?.has(seq)}
-          {...tileProps}
-        />
-      ))}
-    </View>
-  );
-}
-
-/** Holds only the `seqs` of a long list. The rows in view fetch their tiles, in one query. */
-export default function PhotoGrid({ scope, seqs, footRoom, ...rowProps }) {
-  const library = useLibrary();
+/**
+ * Draws only the tiles within a screen of the view, so a long list costs no more than a short one.
+ * They are placed one by one, not in rows, and so keep their pictures when an import shifts them.
+ */
+export default function PhotoGrid({ scope, seqs, selection, footRoom, onPress, onLongPress }) {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width);
-  const load = useMemo(() => {
-    const fetchTiles = (asked) => loadTiles(library, { scope, seqs: asked });
-    const loader = new DataLoader(fetchTiles, { cache: false });
-    return (_, asked) => Promise.all(asked.map((seq) => loader.load(seq)));
-  }, [library, scope]);
+  const [scrolled, setScrolled] = useState(0);
 
   const inner = width - 2 * PADDING + GAP;
   const columns = Math.max(FEWEST_COLUMNS, Math.ceil(inner / WIDEST_TILE));
   const pitch = inner / columns;
+  const step = pitch * ROWS_IN_A_STEP;
+  const height = Math.ceil(seqs.length / columns) * pitch;
+  const indexAt = (y) => Math.max(0, Math.floor(y / pitch)) * columns;
+  const top = Math.min(scrolled, height);
+  const first = indexAt(top - window.height);
+  const drawn = seqs.slice(first, indexAt(top + step + 1.5 * window.height));
+  const tiles = useLoaded(loadTiles, { scope, seqs: drawn }, ['photos', 'favourites']);
 
   return (
-    <VirtualizedList
+    <ScrollView
       testID="photo-grid"
-      data={seqs}
-      getItemCount={() => Math.ceil(seqs.length / columns)}
-      getItem={(_, row) => seqs.slice(row * columns, (row + 1) * columns)}
-      getItemLayout={(_, index) => ({ index, length: pitch, offset: index * pitch })}
-      keyExtractor={(_, row) => String(row)}
-      renderItem={({ item }) => (
-        <GridRow seqs={item} side={pitch - GAP} load={load} {...rowProps} />
-      )}
-      initialNumToRender={Math.ceil(window.height / pitch)}
-      windowSize={5}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) =>
+        setScrolled(Math.floor(nativeEvent.contentOffset.y / step) * step)
+      }
       // Measured on the content, which leaves out a desktop's scroll bar. Hidden, it measures 0.
       onContentSizeChange={(measured) => measured > 0 && setWidth(measured)}
-      contentContainerStyle={{ paddingBottom: footRoom }}
-    />
+    >
+      <View style={{ height: height + footRoom }}>
+        {drawn.map((seq, offset) => (
+          <PhotoTile
+            key={seq}
+            {...tiles?.get(seq)}
+            left={PADDING + (offset % columns) * pitch}
+            top={Math.floor((first + offset) / columns) * pitch}
+            side={pitch - GAP}
+            isSelected={selection?.has(seq)}
+            onPress={onPress}
+            onLongPress={onLongPress}
+          />
+        ))}
+      </View>
+    </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: GAP, paddingLeft: PADDING, paddingBottom: GAP },
-});

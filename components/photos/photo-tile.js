@@ -6,11 +6,11 @@ import Icon from '../basics/icon';
 import Touchable from '../basics/touchable';
 import StoredImage from './stored-image';
 
-/** Grey until its `tile` has loaded. `isSelected` is undefined outside selection mode. */
-function PhotoTile({ tile, side, isSelected, onPress, onLongPress }) {
+/** Grey until its row has loaded. `isSelected` is undefined outside selection mode. */
+function PhotoTile({ left, top, side, isSelected, onPress, onLongPress, ...tile }) {
   const styles = useStyles();
-  const frame = [styles.tile, { width: side, height: side }];
-  if (!tile) return <View style={frame} />;
+  const frame = [styles.tile, { left, top, width: side, height: side }];
+  if (!tile.seq) return <View style={frame} />;
   const isSelecting = isSelected !== undefined;
   return (
     <Touchable
@@ -41,7 +41,12 @@ function PhotoTile({ tile, side, isSelected, onPress, onLongPress }) {
 export default memo(PhotoTile);
 
 const useStyles = themedStyles((colours) => ({
-  tile: { borderRadius: RADIUS, overflow: 'hidden', backgroundColor: colours.border },
+  tile: {
+    position: 'absolute',
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colours.border,
+  },
   edge: {
     position: 'absolute',
     inset: 0,

@@ -186,3 +186,14 @@ test('the grid keeps its place across a photo and another tab', async ({ app, pa
   await expect(grid).toHaveJSProperty('scrollTop', 500);
   await expect(app.tiles.locator('img')).toHaveCount(30);
 });
+
+test('an import shifts the tiles without reloading their pictures', async ({ app }) => {
+  const [newest, ...older] = await plainPictures(7);
+  const sources = () => app.tiles.locator('img').evaluateAll((all) => all.map((img) => img.src));
+  await app.importFiles(older);
+  await expect(app.tiles.locator('img')).toHaveCount(6);
+  const before = await sources();
+  await app.importFiles([newest]);
+  await expect(app.tiles.locator('img')).toHaveCount(7);
+  expect((await sources()).slice(1)).toEqual(before);
+});

@@ -65,9 +65,7 @@ async function expectOnlyItsOwn({ library, photos, tagIds }, scope) {
   }
 
   const seqs = seqsOf(photos);
-  expect(seqsOf((await browse.loadTiles(library, { scope, seqs })).filter(Boolean))).toEqual(
-    seqsOf(own),
-  );
+  expect([...(await browse.loadTiles(library, { scope, seqs })).keys()]).toEqual(seqsOf(own));
   expect(await browse.loadTexts(library, { scope, seqs })).toEqual(
     own.map(({ word }) => `Your ${word}`),
   );
