@@ -7,6 +7,7 @@ export { expect };
 /** `app` is a fresh install of the exported build, which may neither throw nor leave its origin. */
 export const test = base.extend({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const site = await serve(process.env.WEB_BUILD ?? 'dist');
       await provide(site);

@@ -1,5 +1,5 @@
 // Here rather than among the unit tests, so that `URL` is the phone's.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Refusal } from '../../photos/failures';
 import { cleanLink } from '../../photos/links';
 

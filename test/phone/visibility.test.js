@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { setLocked } from '../../lock/locked-photos';
 import { setPasscode } from '../../lock/passcode';
 import * as browse from '../../photos/browse';

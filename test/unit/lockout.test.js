@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { closedByAbsence } from '../../lock/absence';
 import { afterFailure, correctedEnd, NO_FAILURES, secondsBlocked } from '../../lock/lockout';
 
