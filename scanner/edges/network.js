@@ -6,7 +6,15 @@ export function applyLayer(layer, input, output, floor = 0) {
   const inputs = input.length;
   for (let unit = 0, units = output.length, at = 0; unit < units; unit++) {
     let sum = layer[at++];
-    for (let i = 0; i < inputs; i++) sum += layer[at++] * input[i];
+    let i = 0;
+    // Four products at a time, which do not wait on each other.
+    for (; i + 3 < inputs; i += 4, at += 4) {
+      sum +=
+        layer[at] * input[i] +
+        layer[at + 1] * input[i + 1] +
+        (layer[at + 2] * input[i + 2] + layer[at + 3] * input[i + 3]);
+    }
+    for (; i < inputs; i++) sum += layer[at++] * input[i];
     output[unit] = sum > floor ? sum : floor;
   }
   return output;

@@ -43,10 +43,13 @@ function tracksOf(lines, thumbnail, ridges) {
   ];
 }
 
+// Exactly one corner of a convex outline turns from rising to falling. Loops start there.
+const isSummit = (from, to) => from.dy < 0 && to.dy >= 0;
+
 /** Records every clockwise turn from one track to another as an exit of one and an entry of the other. */
 function connect(tracks, { width, height }) {
   const overhang = CORNER_OVERHANG * Math.max(width, height);
-  let id = 0;
+
   for (let a = 0; a < tracks.length; a++) {
     const from = tracks[a];
     for (let b = 0; b < tracks.length; b++) {
@@ -60,13 +63,15 @@ function connect(tracks, { width, height }) {
       if (x < -overhang || y < -overhang || x > width + overhang || y > height + overhang) continue;
       const entry = crossingOn(to, from);
       const corner = {
-        id: id++,
+        isSummit: isSummit(from, to),
         point,
         exit,
         entry,
         exitIndex: indexAt(from.profile, exit * from.sign),
         entryIndex: indexAt(to.profile, entry * to.sign),
         sides: [],
+        arrivals: [],
+        closing: null,
         asStart: null,
         asEnd: null,
       };
@@ -92,29 +97,28 @@ function addSides(track, shortest) {
       if (length < shortest || (sums[to.exitIndex + loose] - before) * sign < needed * length) {
         continue;
       }
-      from.sides.push({ track, from, to, length, description: null });
+      const side = { track, from, to, length, description: null };
+      from.sides.push(side);
+      if (to.isSummit) to.arrivals.push(side);
     }
   }
 }
 
-/** Calls `visit` with each way of closing four sides into a loop, once, from its lowest corner. */
+/** Calls `visit` with each way of closing four sides into a loop through `start`. */
 function forEachLoop(start, visit) {
-  const { id, sides } = start;
+  const { sides, arrivals } = start;
+  for (let i = 0; i < arrivals.length; i++) arrivals[i].from.closing = arrivals[i];
   for (let i = 0; i < sides.length; i++) {
-    const first = sides[i];
-    if (first.to.id < id) continue;
-    for (let j = 0, seconds = first.to.sides; j < seconds.length; j++) {
-      const second = seconds[j];
-      if (second.to.id < id) continue;
-      for (let k = 0, thirds = second.to.sides; k < thirds.length; k++) {
-        const third = thirds[k];
-        if (third.to.id < id) continue;
-        for (let l = 0, fourths = third.to.sides; l < fourths.length; l++) {
-          if (fourths[l].to === start) visit([first, second, third, fourths[l]]);
-        }
+    const seconds = sides[i].to.sides;
+    for (let j = 0; j < seconds.length; j++) {
+      const thirds = seconds[j].to.sides;
+      for (let k = 0; k < thirds.length; k++) {
+        const { closing } = thirds[k].to;
+        if (closing !== null) visit([sides[i], seconds[j], thirds[k], closing]);
       }
     }
   }
+  for (let i = 0; i < arrivals.length; i++) arrivals[i].from.closing = null;
 }
 
 /** Visits every convex quadrilateral of lines and frame borders, as its four clockwise sides. */
@@ -123,5 +127,7 @@ export function forEachOutline(lines, thumbnail, ridges, visit) {
   connect(tracks, thumbnail);
   const shortest = SHORTEST_SIDE * Math.max(thumbnail.width, thumbnail.height);
   tracks.forEach((track) => addSides(track, shortest));
-  tracks.forEach(({ exits }) => exits.forEach((corner) => forEachLoop(corner, visit)));
+  for (const { exits } of tracks) {
+    for (const corner of exits) if (corner.arrivals.length) forEachLoop(corner, visit);
+  }
 }

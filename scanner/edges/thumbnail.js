@@ -56,8 +56,11 @@ function spread(plane, step, flip) {
     let i = start;
     for (const last = size - step; i < last; i += step) {
       const after = plane[i + step];
-      const pair = here > after ? here : after;
-      result[i] = (before > pair ? before : pair) ^ flip;
+      // Maxima without branches, which noise would make unpredictable.
+      const rise = here - after;
+      const pair = here - (rise & (rise >> 31));
+      const lead = pair - before;
+      result[i] = (pair - (lead & (lead >> 31))) ^ flip;
       before = here;
       here = after;
     }

@@ -1,41 +1,48 @@
 // Follows a page's edge along a rough line, through bends, folds and whatever lies across it.
 
 import { pointOn } from './line';
-import { readAcross, stepsIn } from './strip';
+import { stepsAcross } from './strip';
 
 const PROBES = 36;
 // Distances below count in cells: this many make the frame's long side.
-const CELLS = 480;
-const ROUGH_ERROR = 4;
+const CELLS = 420;
+const ROUGH_ERROR = 3;
 const FAINTEST_STEP = 2.5;
-const STEEPEST_BEND = 0.45;
+const STEEPEST_BEND = 0.8;
 // Costs, against the gain of 1 for each probe that the path finds an edge at.
 const BEND_COST = 0.12;
 const STRAY_COST = 0.008;
 // The share of a side's usual contrast that counts as a clear edge, and the bonus for more.
-const CLEAR_SHARE = 0.6;
-const BOLDNESS_BONUS = 0.3;
-const REVERSED_WORTH = 0.3;
+const CLEAR_SHARE = 0.5;
+const BOLDNESS_BONUS = 0.15;
+const REVERSED_WORTH = 0.5;
+
+const BRIGHT_PAGE_BIAS = 1.3;
 
 export const cellOf = ({ width, height }) => Math.max(1, Math.max(width, height) / CELLS);
 
 const median = (values) => values.sort((a, b) => a - b)[values.length >> 1];
 
+/** The largest value, times `sign`, that lies where the rough line could be meant to. */
+function peakNear(row, middle, sign) {
+  let peak = 0;
+  for (let i = middle - ROUGH_ERROR; i <= middle + ROUGH_ERROR; i++)
+    peak = Math.max(peak, sign * row[i]);
+  return peak;
+}
+
 /** The usual step near the rough line: positive for a page brighter than the desk. */
 function usualStep(rows, middle) {
-  const nearby = rows.map((steps) =>
-    steps.subarray(middle - ROUGH_ERROR, middle + ROUGH_ERROR + 1),
-  );
-  const rising = median(nearby.map((steps) => Math.max(...steps)));
-  const falling = median(nearby.map((steps) => Math.min(...steps)));
-  return rising * 2 > -falling
+  const rising = median(rows.map((steps) => peakNear(steps, middle, 1)));
+  const falling = -median(rows.map((steps) => peakNear(steps, middle, -1)));
+  return rising * BRIGHT_PAGE_BIAS > -falling
     ? Math.max(rising, FAINTEST_STEP)
     : Math.min(falling, -FAINTEST_STEP);
 }
 
 /** How much each place looks like this side's edge. Bolder edges nearby gain little over it. */
 function gainsOf(steps, usual) {
-  const gains = new Float32Array(steps.length);
+  const gains = new Array(steps.length).fill(0);
   for (let i = 1; i < steps.length - 1; i++) {
     const step = steps[i];
     const isPeak = step * (step - steps[i - 1]) >= 0 && step * (step - steps[i + 1]) >= 0;
@@ -49,15 +56,27 @@ function gainsOf(steps, usual) {
   return gains;
 }
 
+/** The probe around which the rough line is most surely on the edge. */
+function anchorOf(gains, middle) {
+  const near = gains.map((row) => peakNear(row, middle, 1));
+  const around = near.map((_, probe) =>
+    near.slice(Math.max(0, probe - 4), probe + 5).reduce((sum, gain) => sum + gain),
+  );
+  return around.indexOf(Math.max(...around));
+}
+
 /** The path, one place per probe, with the most gain for the least bending and straying. */
 function bestPath(gains, middle, longestMove) {
   const count = gains[0].length;
-  const origins = gains.map(() => new Int16Array(count));
+  const origins = gains.map(() => new Array(count).fill(0));
+  const anchor = anchorOf(gains, middle);
   let totals = new Float32Array(count);
+  let spare = new Float32Array(count);
   gains.forEach((row, probe) => {
     const before = totals;
     const origin = origins[probe];
-    totals = new Float32Array(count);
+    totals = spare;
+    spare = before;
     for (let i = 0; i < count; i++) {
       let best = before[i];
       origin[i] = i;
@@ -71,6 +90,9 @@ function bestPath(gains, middle, longestMove) {
       }
       totals[i] = best + row[i] - STRAY_COST * (i < middle ? middle - i : i - middle);
     }
+    // Pinned to the rough line once, the path cannot settle on another edge that runs beside it.
+    if (probe === anchor)
+      totals.fill(-Infinity, 0, middle - ROUGH_ERROR).fill(-Infinity, middle + ROUGH_ERROR + 1);
   });
   const path = [totals.indexOf(Math.max(...totals))];
   for (let probe = gains.length - 1; probe > 0; probe--) path.unshift(origins[probe][path[0]]);
@@ -80,11 +102,9 @@ function bestPath(gains, middle, longestMove) {
 /** How far inside the line the edge lies, to a fraction of a pixel: the centre of its slope. */
 function pinpoint(frame, line, along, shift, sign) {
   const cell = cellOf(frame);
-  const [count, spacing] = [13, Math.max(0.5, cell / 3)];
-  const steps = stepsIn(
-    readAcross(frame, line, along, { count, spacing, breadth: cell / 2, shift }),
-    1,
-  );
+  const count = 11;
+  const spacing = Math.max(0.5, cell / 3);
+  const steps = stepsAcross(frame, line, along, { count, spacing, breadth: cell / 2, shift });
   let peak = 0;
   for (let i = 0; i < count; i++) peak = Math.max(peak, sign * steps[i]);
   let mass = 1e-6;
@@ -106,8 +126,8 @@ export function traceEdge(frame, line, reach) {
   const middle = Math.max(Math.round(reach), ROUGH_ERROR) + 2;
   const gap = line.length / PROBES;
   const alongs = Array.from({ length: PROBES }, (_, probe) => (probe + 0.5) * gap);
-  const strip = { count: 2 * middle + 1, spacing: cell, breadth: cell * 1.2, shift: 0 };
-  const rows = alongs.map((along) => stepsIn(readAcross(frame, line, along, strip), 1));
+  const strip = { count: 2 * middle + 1, spacing: cell, breadth: cell, shift: 0 };
+  const rows = alongs.map((along) => stepsAcross(frame, line, along, strip));
   const usual = usualStep(rows, middle);
   const gains = rows.map((steps) => gainsOf(steps, usual));
   return bestPath(gains, middle, Math.ceil((STEEPEST_BEND * gap) / cell)).map((place, probe) => {

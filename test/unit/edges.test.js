@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { LIVE_SIDE, detectEdges, findPage, snapCorner } from '../../scanner/edges';
 import { distance, isUsableQuad } from '../../scanner/geometry';
 import { drawScene } from '../pictures/scene';
@@ -84,14 +84,16 @@ describe('findPage', () => {
   });
 });
 
+const kinds = ['sheet', 'sheet', 'receipt', 'card', 'notebook'];
+const scenes = times(20, (seed) => drawScene(seed, { side: LIVE_SIDE, kind: kinds[seed % 5] }));
+const emptyScenes = times(12, (seed) => drawScene(seed, { side: 320, kind: 'empty' }));
+
 describe.each([
   ['detectEdges', detectEdges],
   ['findPage', findPage],
 ])('%s', (_, detect) => {
   test('finds most pages in varied scenes', () => {
-    const kinds = ['sheet', 'sheet', 'receipt', 'card', 'notebook'];
-    const found = times(20, (seed) => {
-      const { frame, corners } = drawScene(seed, { side: LIVE_SIDE, kind: kinds[seed % 5] });
+    const found = scenes.map(({ frame, corners }) => {
       const answer = detect(frame);
       return answer && overlapOf(answer, corners) >= 0.9;
     });
@@ -99,9 +101,7 @@ describe.each([
   });
 
   test('seldom finds a page in a scene without one', () => {
-    const answers = times(12, (seed) =>
-      detect(drawScene(seed, { side: 320, kind: 'empty' }).frame),
-    );
+    const answers = emptyScenes.map(({ frame }) => detect(frame));
     expect(answers.filter(Boolean).length).toBeLessThanOrEqual(1);
   });
 

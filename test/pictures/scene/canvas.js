@@ -1,9 +1,12 @@
 // A small painter. A `paint` is a colour, [r, g, b] from 0 to 255, or (x, y) => colour.
 
+// Looked up once, since Jest's sandbox makes each use of a global slow.
+const { abs, ceil, floor, hypot, max, min, round } = Math;
+
 export const createCanvas = (width, height) => ({
   width,
   height,
-  side: Math.max(width, height),
+  side: max(width, height),
   pixels: new Float32Array(width * height * 3),
 });
 
@@ -11,14 +14,14 @@ export const createCanvas = (width, height) => ({
 function accumulateEdge(cells, width, height, [fromX, fromY], [toX, toY]) {
   const sign = toY > fromY ? 1 : -1;
   const slope = (toX - fromX) / (toY - fromY);
-  const bottom = Math.min(height, Math.max(fromY, toY));
+  const bottom = min(height, max(fromY, toY));
   // Flat edges cross many pixels in a row, so they advance in shorter steps.
-  const longestStep = Math.max(1 / 64, 1 / Math.max(1, Math.abs(slope)));
-  for (let y = Math.max(0, Math.min(fromY, toY)); y < bottom;) {
-    const row = Math.floor(y);
-    const next = Math.min(bottom, row + 1, y + longestStep);
-    const x = Math.min(width - 2, Math.max(0, fromX + ((y + next) / 2 - fromY) * slope));
-    const column = Math.floor(x);
+  const longestStep = max(1 / 64, 1 / max(1, abs(slope)));
+  for (let y = max(0, min(fromY, toY)); y < bottom;) {
+    const row = floor(y);
+    const next = min(bottom, row + 1, y + longestStep);
+    const x = min(width - 2, max(0, fromX + ((y + next) / 2 - fromY) * slope));
+    const column = floor(x);
     cells[row * width + column] += sign * (next - y) * (1 - x + column);
     cells[row * width + column + 1] += sign * (next - y) * (x - column);
     y = next;
@@ -31,8 +34,8 @@ function boxBlur(cells, count, length, lineStride, stride, radius) {
     const start = line * lineStride;
     for (let i = 0; i < length; i++) sums[i + 1] = sums[i] + cells[start + i * stride];
     for (let i = 0; i < length; i++) {
-      const from = Math.max(0, i - radius);
-      const to = Math.min(length, i + radius + 1);
+      const from = max(0, i - radius);
+      const to = min(length, i + radius + 1);
       cells[start + i * stride] = (sums[to] - sums[from]) / (to - from);
     }
   }
@@ -42,8 +45,8 @@ function boxBlur(cells, count, length, lineStride, stride, radius) {
 function coverageOf(canvas, points, blur) {
   const bounds = (axis, size) => {
     const values = points.map((point) => point[axis]);
-    const low = Math.max(0, Math.floor(Math.min(...values)) - blur);
-    return [low, Math.max(0, Math.min(size, Math.ceil(Math.max(...values)) + blur) - low)];
+    const low = max(0, floor(min(...values)) - blur);
+    return [low, max(0, min(size, ceil(max(...values)) + blur) - low)];
   };
   const [left, columns] = bounds(0, canvas.width);
   const [top, rows] = bounds(1, canvas.height);
@@ -63,11 +66,11 @@ function coverageOf(canvas, points, blur) {
 
 /** Paints a polygon with smooth edges; `blur` is a radius in pixels. */
 export function fill(canvas, points, paint, { opacity = 1, blur = 0 } = {}) {
-  const { cells, left, top, columns, rows, stride } = coverageOf(canvas, points, Math.round(blur));
+  const { cells, left, top, columns, rows, stride } = coverageOf(canvas, points, round(blur));
   const { pixels, width } = canvas;
   for (let y = 0; y < rows; y++) {
     for (let x = 0; x < columns; x++) {
-      const alpha = Math.min(1, Math.abs(cells[y * stride + x])) * opacity;
+      const alpha = min(1, abs(cells[y * stride + x])) * opacity;
       if (alpha < 0.002) continue;
       const colour = typeof paint === 'function' ? paint(left + x + 0.5, top + y + 0.5) : paint;
       const at = 3 * ((top + y) * width + left + x);
@@ -82,7 +85,7 @@ export function stroke(canvas, points, thickness, paint, options) {
     points.map(([x, y], i) => {
       const [before, after] = [points[i - 1] ?? points[i], points[i + 1] ?? points[i]];
       const [dx, dy] = [after[0] - before[0], after[1] - before[1]];
-      const scale = (sign * thickness) / 2 / (Math.hypot(dx, dy) || 1);
+      const scale = (sign * thickness) / 2 / (hypot(dx, dy) || 1);
       return [x - dy * scale, y + dx * scale];
     });
   fill(canvas, [...bank(1), ...bank(-1).reverse()], paint, options);

@@ -5,6 +5,9 @@ import { printOn } from './print';
 import { box, placedAt, roundedBox, subdivided, times } from './shapes';
 import { anyColour, noise, shaded, tinted } from './surfaces';
 
+// Looked up once, since Jest's sandbox makes each use of a global slow.
+const { max, min } = Math;
+
 const ASPECTS = {
   sheet: [0.66, 0.8],
   receipt: [0.2, 0.75],
@@ -44,7 +47,7 @@ function paperPaint(random, colour, corners, { relief }) {
     const slope =
       (lampU * (relief(u + 0.01, v) - here) + lampV * (relief(u, v + 0.01) - here)) * 100;
     const creases = wrinkles * noise(u * 7 + lampU * 99, v * 9);
-    return shaded(colour, 1 + Math.min(0.08, Math.max(-0.4, slope)) + creases);
+    return shaded(colour, 1 + min(0.08, max(-0.4, slope)) + creases);
   };
 }
 

@@ -2,13 +2,16 @@
 
 import { seeded } from '../../support/random';
 
+// Looked up once, since Jest's sandbox makes each use of a global slow.
+const { floor, max, min } = Math;
+
 const LATTICE = Float32Array.from({ length: 128 * 128 }, seeded(1).next);
 const cell = (column, row) => LATTICE[((row & 127) << 7) | (column & 127)] - 0.5;
 
 /** Smooth noise between -0.5 and 0.5, with features one unit apart. */
 export function noise(u, v) {
-  const column = Math.floor(u);
-  const row = Math.floor(v);
+  const column = floor(u);
+  const row = floor(v);
   const s = u - column;
   const t = v - row;
   const upper = cell(column, row) * (1 - s) + cell(column + 1, row) * s;
@@ -66,10 +69,10 @@ function tiles(random) {
   const jointShade = random.chance(0.8) ? random.between(0.1, 0.8) : 1.35;
   const [variety, stagger] = [random.between(0, 0.6), random.pick([0, 0.5, 0.37])];
   return (u, v) => {
-    const row = Math.floor(v / height);
+    const row = floor(v / height);
     const along = u / width + row * stagger;
-    const column = Math.floor(along);
-    const isJoint = v - row * height < joint || (along - column) * width < Math.min(joint, 0.012);
+    const column = floor(along);
+    const isJoint = v - row * height < joint || (along - column) * width < min(joint, 0.012);
     return shaded(face(u + row, v), isJoint ? jointShade : 1 + variety * cell(column, row));
   };
 }
@@ -81,7 +84,7 @@ function mottled(random) {
   const [pitch, hardness] = [random.between(5, 90), random.between(0.6, 5)];
   return (u, v) => {
     const value = noise(u * pitch, v * pitch) + 0.6 * noise(v * pitch * 2.3, u * pitch * 2.3);
-    const share = Math.min(1, Math.max(0, 0.5 + hardness * value));
+    const share = min(1, max(0, 0.5 + hardness * value));
     return mixed(first, second, share);
   };
 }
