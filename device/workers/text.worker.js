@@ -2,7 +2,7 @@
 import { expose } from 'comlink';
 import { decodeBlob } from './decode';
 import { loadModels } from './text/models';
-import { flatten } from './text/pixels';
+import { flatten, release } from './text/pixels';
 import { readRegion } from './text/read-region';
 
 let models;
@@ -21,6 +21,7 @@ expose({
   },
   read: (region) => readRegion(models, picture, region),
   close() {
+    if (picture) release(picture);
     picture = null;
   },
 });

@@ -47,6 +47,8 @@ export function exampleWords(random) {
     Array.from({ length: integer(1, 4) }, () =>
       chance(0.5) ? run(CAPITALS, 4) : run('0123456789', 4),
     ).join('');
+  const password = () =>
+    [1, 2].map(() => run(CAPITALS + CAPITALS.toLowerCase(), 4) + run('0123456789', 2)).join('');
   const common = english(10, 20);
   const camelCase = () =>
     pick(['i', 'e', 'Mc', pick(common), pick(common)]) +
@@ -56,10 +58,12 @@ export function exampleWords(random) {
 
   const latin = mixture([
     [14, from(declaration(...LATIN_LANGUAGES))],
-    [7, from(common)],
+    [4, from(english(10))],
+    [5, from(common)],
     [7, from(english(35, 40, 50))],
     [4, code],
     [1, camelCase],
+    [1, password],
     [1, quantity],
   ]);
   const foreign = mixture([

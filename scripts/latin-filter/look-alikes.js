@@ -13,7 +13,7 @@ const CYRILLIC = `А A, Б B B E E 6 5 b, В B, Г T T F r I, Д A A A A I J D I
 Ж K K X >K XK, З 3 3 3 B, И N N N M M H H W U I, Й N N M M H Y W I, К K
 Л JI JI N N n A A I J J1, М M, Н H, О O O O O O O 0, П N N n n II II I TI H T M, Р P, С C, Т T
 У Y Y Y y, Ф O O P Q D G _, Х X, Ц L L U LI II LU, Ч Y Y Y H 4 U, Ш W W III LW LU I
-Щ W W III LL LU, Ъ b B, Ы bI bI bI bl BI BI b, Ь b b b B 6, Э 3 3 S E, Ю IO IO O HO 1O
+Щ W W III LL LU, Ъ b B, Ы bI bI bI bl BI BI b, Ь b b b B 6, Э 3 3 3 3 S E, Ю IO IO O HO 1O
 Я A A A H 9 R R, І I, Ї I, Є E C, Ґ T, Ј J, Љ JB b, Њ Hb, Ћ h, Ђ h, Џ U
 а a, б 6 6 6 6 b, в B, г r r r T, д A A A n I H J a g _, е e, ё e, ж K K x X >K xK, з 3 3 3 s
 и N N H H M u u n W _, й i i N n H M u, к K K k, л n n n n JI JI J A I _, м M M M m, н H H H H h

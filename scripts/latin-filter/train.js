@@ -4,9 +4,9 @@ import { BUCKETS, letterRuns, WEIGHT_DIGITS, WEIGHT_STEP } from '../../reading/l
 import { seeded } from '../../test/support/random';
 import { exampleWords } from './examples';
 
-const ROUNDS = 1_500_000;
-const FIRST_RATE = 0.02;
-const SHRINKAGE = 0.002;
+const ROUNDS = 3_000_000;
+const FIRST_RATE = 0.05;
+const SHRINKAGE = 0.0005;
 
 const draw = exampleWords(seeded(1));
 const weights = new Float64Array(BUCKETS);

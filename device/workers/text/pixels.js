@@ -7,6 +7,11 @@ export function surface(width, height) {
   return context;
 }
 
+/** Frees a canvas's pixels now. Left to the garbage collector, they pile up over a large import. */
+export function release(canvas) {
+  canvas.width = 0;
+}
+
 /** An opaque copy of a bitmap at the given size. */
 export function flatten(bitmap, width, height) {
   const sample = surface(SAMPLE_SIDE, SAMPLE_SIDE);
@@ -19,10 +24,11 @@ export function flatten(bitmap, width, height) {
   return context.canvas;
 }
 
-/** What the networks take: blue, green and red planes with values from -1 to 1. */
+/** What the networks take: blue, green and red planes with values from -1 to 1. Uses up the context. */
 export function toPlanes(context) {
   const { width, height } = context.canvas;
   const { data } = context.getImageData(0, 0, width, height);
+  release(context.canvas);
   const area = width * height;
   const planes = new Float32Array(3 * area);
   for (let at = 0; at < area; at++) {

@@ -7,10 +7,9 @@ const OPTIONS_KEPT = 4;
 const SPELLINGS_KEPT = 24;
 // The recogniser learnt mostly from Chinese, which has no spaces, so it underrates them.
 const SPACE_BOOST = 8;
-const EVEN_BOOST = 1;
 const GAP_POWER = 6;
 // In natural logarithms of odds.
-const KNOWN_LETTER = 0.7;
+const KNOWN_LETTER = 0.9;
 const KNOWN_WORD = -1;
 const DIGIT_BESIDE_LETTER = -1;
 
@@ -47,12 +46,12 @@ function plainLetters(steps) {
   return letters;
 }
 
-/** Raises the chance of a space in gaps wider than the line's usual one, and lowers it elsewhere. */
+/** Raises the chance of a space in gaps wider than the line's usual one. */
 function weighSpaces(steps, letters) {
   const gaps = letters.slice(1).map(({ step }, index) => step - letters[index].step);
   const usual = gaps.reduce((sum, gap) => sum + gap, 0) / gaps.length;
   gaps.forEach((gap, index) => {
-    const boost = Math.min(SPACE_BOOST, Math.max(1, EVEN_BOOST * (gap / usual) ** GAP_POWER));
+    const boost = Math.min(SPACE_BOOST, Math.max(1, (gap / usual) ** GAP_POWER));
     for (const options of steps.slice(letters[index].step + 1, letters[index + 1].step)) {
       const space = options.find(({ symbol }) => symbol === ' ');
       if (space) space.chance *= boost;

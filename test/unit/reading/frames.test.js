@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { framesInMap } from '../../../device/workers/text/find-lines';
 import { contains, project } from '../../../device/workers/text/frames';
 import { inReadingOrder } from '../../../device/workers/text/order';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { storedText } from '../../../reading/stored-text';
 import { runInHermes } from '../../support/hermes';
 
@@ -92,7 +92,7 @@ test('no letter of another script is ever stored', () => {
   fc.assert(
     fc.property(fc.array(word), (words) => {
       const stored = kept(`Welcome to the garden ${words.join(' ')}`);
-      expect(stored).not.toMatch(/(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u);
+      expect(/(?![\p{Script=Latin}\p{Script=Common}])\p{L}/u.test(stored)).toBe(false);
     }),
     { seed: 1 },
   );

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readInStrips, stripsOf, workingSize } from '../../../reading/strips';
 
 const side = fc.integer({ min: 1, max: 60_000 });
