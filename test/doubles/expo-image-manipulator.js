@@ -14,11 +14,13 @@ async function render(pipeline) {
 
 class Shared {
   constructor() {
+    this.root = phone.root;
     phone.unreleasedImages += 1;
   }
 
   release() {
-    phone.unreleasedImages -= 1;
+    // Work left over from an earlier test belongs to that test's phone.
+    if (this.root === phone.root) phone.unreleasedImages -= 1;
   }
 }
 
