@@ -66,7 +66,7 @@ function opacityOf(mark, print, scale) {
     (mark.peak / print.peak) ** 0.4 *
     bulk(0.6 * print.width ** 2, 0.2);
   // Fine print is drawn gently, so keeping a doubtful mark there does little harm.
-  const standard = 0.66 - 0.25 * scale.fineness;
+  const standard = 0.66 - 0.36 * scale.fineness;
   const isLikePrint =
     (ramp(likeness, standard - 0.26, standard) + ramp(likeness, standard, standard + 0.08)) / 2;
   const isPenStroke = ramp(mark.wiriness * bulk(4 * scale.speck, 0.3), 0.76, 0.88);

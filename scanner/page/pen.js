@@ -1,13 +1,14 @@
 import { eachRow } from './bands';
 
 // A pen says how a pixel's darkness, as a multiple of its threshold, becomes ink: white up to `foot`,
-// mid grey at `middle` and black from `top`. `sharpen` and `edgeBonus` first adjust the darkness by
+// mid grey at `middle` and black from `top`. `soften` and `edgeBonus` first adjust the darkness by
 // its curvature and its slope.
 //
 // Strokes several pixels wide get a firm outline with one pixel of smoothing.
-const FIRM = { foot: 0.7, middle: 1, top: 1.7, sharpen: 0, edgeBonus: 0.15 };
-// Finer print has its shape in its greys, and a firm outline would clot it.
-const FINE = { foot: 0.25, middle: 1.15, top: 2.2, sharpen: 0.2, edgeBonus: 0 };
+const FIRM = { foot: 0.7, middle: 1, top: 1.7, soften: 0.04, edgeBonus: 0.15 };
+// Finer print has its shape in its greys, and a firm outline would clot it. Sharpening
+// looks no better, and costs the text engine words.
+const FINE = { foot: 0, middle: 1.12, top: 2.25, soften: 0.08, edgeBonus: 0 };
 
 /** Where `value` lies on the way from `none` to `full`, held within 0 to 1. */
 export const ramp = (value, none, full) => Math.max(0, Math.min(1, (value - none) / (full - none)));
@@ -40,7 +41,7 @@ export function* choosePen(page, thresholds) {
   yield* eachRow(rows, (row) => measureRuns(page, thresholds, row * cell, sums));
   const strokeWidth = Math.exp(sums.logLength / sums.weight);
   // On a tiny page letters run together, and seem wider than they are.
-  const fineness = Math.max(ramp(strokeWidth, 3.6, 2.5), ramp(page.data.length, 270e3, 170e3));
+  const fineness = Math.max(ramp(strokeWidth, 3.9, 3.1), ramp(page.data.length, 270e3, 170e3));
   const blend = (key) => [key, FIRM[key] + fineness * (FINE[key] - FIRM[key])];
   return { ...Object.fromEntries(Object.keys(FIRM).map(blend)), fineness };
 }

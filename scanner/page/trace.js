@@ -65,7 +65,7 @@ function drawRun(
   rowStart,
   start,
 ) {
-  const { foot, middle, top, sharpen, edgeBonus } = pen;
+  const { foot, middle, top, soften, edgeBonus } = pen;
   const lighten = 127.5 / (middle - foot);
   const darken = 127.5 / (top - middle);
   const stride = step * width;
@@ -90,7 +90,7 @@ function drawRun(
     const column = position | 0;
     const before = line[column];
     const threshold = before + (line[column + 1] - before) * (position - column);
-    const strength = (darkness + sharpen * curvature + edgeBonus * slope) / threshold;
+    const strength = (darkness - soften * curvature + edgeBonus * slope) / threshold;
     const squaredSlope = slope * slope + 1;
     if (strength <= foot || darkness <= faintest) break;
 

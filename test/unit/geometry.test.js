@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fullFrame, homography, invert, isUsableQuad, project } from '../../scanner/geometry';
 
 const nudge = fc.integer({ min: -20, max: 20 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fullFrame } from '../../scanner/geometry';
 import { finishPage, pageSize } from '../../scanner/page';
 import { runToEnd } from '../../scanner/slices';
