@@ -25,13 +25,19 @@ async function openStream() {
 const trackOf = (video) => video.srcObject?.getVideoTracks()[0];
 const hasTorch = (video) => Boolean(trackOf(video)?.getCapabilities?.().torch);
 
+const nextFrame = (video) => new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+
 function cameraOf(video) {
   const canvas = new OffscreenCanvas(1, 1);
   const size = () => ({ width: video.videoWidth, height: video.videoHeight });
   return {
     shape: size(),
     hasTorch: hasTorch(video),
-    capture: async () => openBitmap(await createImageBitmap(video)),
+    async capture() {
+      // A camera's first frame can be announced before it can be copied.
+      await nextFrame(video);
+      return openBitmap(await createImageBitmap(video));
+    },
     sample: async (side) => frameOf(drawWithin(video, size(), side, canvas)),
   };
 }
@@ -61,8 +67,7 @@ export function CameraPreview({ isTorchOn, onReady, onFault }) {
   useEffect(() => light(video.current, isTorchOn), [isTorchOn]);
 
   // The video resizes when it starts and when the device is turned, each time before it has a frame.
-  const onResize = ({ target }) =>
-    target.requestVideoFrameCallback(() => onReady(cameraOf(target)));
+  const onResize = ({ target }) => nextFrame(target).then(() => onReady(cameraOf(target)));
 
   return (
     <video
