@@ -44,6 +44,7 @@ export default function PhotoGrid({ scope, seqs, selection, footRoom, onPress, o
         {drawn.map((seq, offset) => (
           <PhotoTile
             key={seq}
+            seq={seq}
             {...tiles?.get(seq)}
             left={PADDING + (offset % columns) * pitch}
             top={Math.floor((first + offset) / columns) * pitch}

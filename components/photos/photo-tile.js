@@ -6,23 +6,21 @@ import Icon from '../basics/icon';
 import Touchable from '../basics/touchable';
 import StoredImage from './stored-image';
 
-/** Grey until its row has loaded. `isSelected` is undefined outside selection mode. */
-function PhotoTile({ left, top, side, isSelected, onPress, onLongPress, ...tile }) {
+/** Grey until its row has loaded, but pressable. `isSelected` is undefined outside selection mode. */
+function PhotoTile({ seq, left, top, side, isSelected, onPress, onLongPress, ...tile }) {
   const styles = useStyles();
-  const frame = [styles.tile, { left, top, width: side, height: side }];
-  if (!tile.seq) return <View style={frame} />;
   const isSelecting = isSelected !== undefined;
   return (
     <Touchable
       testID="photo-tile"
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      label={photoLabel(tile)}
-      onPress={() => onPress(tile.seq)}
-      onLongPress={() => onLongPress(tile.seq)}
-      style={frame}
+      label={tile.thumbName ? photoLabel(tile) : 'Photo'}
+      onPress={() => onPress(seq)}
+      onLongPress={() => onLongPress(seq)}
+      style={[styles.tile, { left, top, width: side, height: side }]}
     >
-      <StoredImage name={tile.thumbName} />
+      {tile.thumbName && <StoredImage name={tile.thumbName} />}
       <View style={[styles.edge, isSelected && styles.selectedEdge]} />
       {tile.favourite === 1 && (
         <View style={[styles.badge, styles.star]}>
