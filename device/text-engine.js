@@ -20,8 +20,8 @@ async function withCopy(uri, changes, job) {
 /**
  * Holds a picture, upright, opaque and scaled to `size`, until `close`. `read` takes a region
  * { x, y, width, height } and clockwise degrees to turn it by, and gives its lines in reading
- * order as { text, box, confidence }. A box is relative to the turned region. Only the browser's
- * engine gives a confidence.
+ * order as { text, box, angle, confidence }. A box is relative to the turned region. Only the
+ * browser's engine gives the rows' angle, in clockwise radians, and a confidence.
  */
 export async function openPicture(fileUri, size) {
   const uri = await flatten(fileUri, size);

@@ -1,14 +1,16 @@
 const isProse = (text) => text.split(' ').length >= 5;
 
-/** Whether a level line carries on, further right, from the one before: a price after its item. */
-function continues({ box: before, text: left }, { box, text: right }) {
-  const middle = box.y + box.height / 2;
-  return (
-    !(isProse(left) && isProse(right)) &&
-    before.width > before.height &&
-    box.x > before.x + before.width / 2 &&
-    Math.abs(middle - before.y - before.height / 2) < Math.min(box.height, before.height) / 2
-  );
+const middleOf = ({ x, y, width, height }) => [x + width / 2, y + height / 2];
+
+/** Whether a line carries on along the row of the one before, as a price does after its item. */
+function continues(before, { box, text, angle = 0 }) {
+  if (isProse(before.text) && isProse(text)) return false;
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const [[fromX, fromY], [toX, toY]] = [before.box, box].map(middleOf);
+  const along = (toX - fromX) * cos + (toY - fromY) * sin;
+  const across = (toY - fromY) * cos - (toX - fromX) * sin;
+  const thickness = Math.abs(cos) > Math.abs(sin) ? 'height' : 'width';
+  return along > 0 && Math.abs(across) < Math.min(box[thickness], before.box[thickness]) / 2;
 }
 
 /** Lines in reading order as one text, with a line break between rows. */

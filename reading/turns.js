@@ -22,10 +22,14 @@ function boxInPicture({ x, y, width, height }, region, turn) {
   return { x: region.x + left, y: region.y + top, width: across, height: down };
 }
 
-/** The lines of a region turned by `turn` degrees, with boxes in the picture's own pixels. */
+/** The lines of a region turned by `turn` degrees, with boxes and angles as in the picture. */
 export async function readTurned(picture, region, turn = 0) {
   const lines = await picture.read(region, turn);
-  return lines.map((line) => ({ ...line, box: boxInPicture(line.box, region, turn) }));
+  return lines.map(({ box, angle = 0, ...line }) => ({
+    ...line,
+    box: boxInPicture(box, region, turn),
+    angle: angle - (turn * Math.PI) / 180,
+  }));
 }
 
 /**

@@ -7,7 +7,7 @@ function mainAngle(lines) {
   return byAngle.find((frame) => (remaining -= frame.length) <= 0).angle;
 }
 
-/** Lines as a person would read them, row by row, whichever way the picture is turned. */
+/** Lines as a person would read them, row by row, each with the `angle` that the rows run at. */
 export function inReadingOrder(lines) {
   if (lines.length === 0) return lines;
   const angle = mainAngle(lines);
@@ -21,5 +21,7 @@ export function inReadingOrder(lines) {
     if (first && each.across - first.across < reach) rows.at(-1).push(each);
     else rows.push([each]);
   }
-  return rows.flatMap((row) => row.sort((a, b) => a.along - b.along).map(({ line }) => line));
+  return rows.flatMap((row) =>
+    row.sort((a, b) => a.along - b.along).map(({ line }) => ({ ...line, angle })),
+  );
 }

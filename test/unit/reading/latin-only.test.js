@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { boundingBox } from '../../../device/workers/text/frames';
 import { storedText } from '../../../reading/stored-text';
 import { runInHermes } from '../../support/hermes';
 
@@ -74,6 +75,23 @@ test('a price joins its item, but columns of prose stay apart', () => {
   expect(storedText(row('Oat milk', '1.95'))).toBe('Oat milk 1.95');
   const prose = ['the first column runs on and', 'while the second says other things'];
   expect(storedText(row(...prose))).toBe(prose.join('\n'));
+});
+
+test("a receipt's rows stay whole at any turn", () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -180, max: 180 }), (degrees) => {
+      const angle = (degrees * Math.PI) / 180;
+      const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+      const lines = ['Oat milk', '1.95', 'Olive oil', '7.80'].map((text, cell) => {
+        const [along, down] = [(cell % 2) * 450, Math.floor(cell / 2) * 50];
+        const middle = { x: along * cos - down * sin, y: along * sin + down * cos };
+        const box = boundingBox({ ...middle, length: 14 * text.length, thickness: 30, angle });
+        return { text, box, angle };
+      });
+      expect(storedText(lines)).toBe('Oat milk 1.95\nOlive oil 7.80');
+    }),
+    { seed: 1 },
+  );
 });
 
 test('a code among Latin words always survives', () => {

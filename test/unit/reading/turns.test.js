@@ -18,7 +18,9 @@ test.each([
   [270, { x: 350, y: 1010, width: 30, height: 100 }, 3],
 ])('text that is legible at %i° is found, and placed in the picture', async (turn, box, tries) => {
   const picture = pictureLegibleAt(turn);
-  expect(await readAtBestTurn(picture, REGION)).toEqual([{ text: 'Harbour market', box }]);
+  expect(await readAtBestTurn(picture, REGION)).toEqual([
+    { text: 'Harbour market', box, angle: expect.closeTo((-turn * Math.PI) / 180) },
+  ]);
   expect(picture.read).toHaveBeenCalledTimes(tries);
 });
 
