@@ -6,7 +6,8 @@ const MOST_PIXELS_PER_CAPTURED = 1.4;
 
 // Focal lengths are in picture diagonals. A phone's main camera (27 mm equivalent) is 0.63.
 const USUAL_FOCAL = 0.63;
-const FOCAL_SPREAD = 0.25;
+// Corners a few pixels off can be squared by an absurd lens, so an unusual one must earn its place.
+const FOCAL_SPREAD = 0.15;
 const FOCALS = Array.from({ length: 501 }, (_, step) => USUAL_FOCAL * 1.005 ** (step - 150));
 const SQUARE_ENOUGH = 0.0002;
 

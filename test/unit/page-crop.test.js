@@ -56,6 +56,18 @@ describe('proportions', () => {
     }
   });
 
+  test('corners that are a little off do not call for an absurd lens', () => {
+    const ratio = 210 / 297;
+    const corners = viewCorners(CAPTURE, { ratio, tilt: 35, focal: 0.62 });
+    const random = seeded(4);
+    const errors = Array.from({ length: 400 }, () => {
+      const nudged = corners.map((corner) => corner.map((at) => at + random.between(-12, 12)));
+      const { width, height } = pageSize(CAPTURE, nudged);
+      return Math.abs(width / height / ratio - 1);
+    });
+    expect(errors.filter((error) => error > 0.2).length).toBeLessThan(8);
+  });
+
   test('the page is as fine as its nearest side, up to 4096 pixels', () => {
     const corners = viewCorners(CAPTURE, { ratio: 0.7, tilt: 40 });
     expect(pageSize(CAPTURE, corners).width).toBe(Math.round(corners[2][0] - corners[3][0]));
