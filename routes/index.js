@@ -4,6 +4,7 @@ import { use } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import FolderGate from '../components/lock/folder-gate';
+import { LINKING } from '../device/history';
 import { SchemeContext, useColours } from '../global/theme';
 import Header from '../navigation/header';
 import Tabs from '../navigation/tabs';
@@ -32,7 +33,7 @@ export default function Routes() {
     colors: { primary: strong, notification: strong, background: page, card, text, border },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} linking={LINKING} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenLayout={screenLayout}
         screenOptions={{ header: (props) => <Header {...props} /> }}

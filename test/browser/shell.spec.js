@@ -91,3 +91,26 @@ test('the keyboard alone selects and tags', async ({ app, page }) => {
   await page.keyboard.press('Escape');
   await expect(app.button('Select')).toBeVisible();
 });
+
+test("the browser's back button closes a screen, and its history holds no trace", async ({
+  app,
+  page,
+  site,
+}) => {
+  await app.importFiles(await plainPictures(2));
+  await app.tiles.first().click();
+  await app.press('Next photo');
+  await expect(app.text('2 of 2')).toBeVisible();
+  await expect(page).toHaveURL(site.url);
+  expect(await page.evaluate(() => Object.keys(history.state))).toEqual(['id']);
+  await page.goBack();
+  await expect(app.tiles).toHaveCount(2);
+
+  await app.press('Settings');
+  await page.reload();
+  await expect(app.tiles).toHaveCount(2);
+  await page.goBack();
+  await app.tiles.first().click();
+  await app.press('Back');
+  await expect(app.tiles).toHaveCount(2);
+});

@@ -1,0 +1,2 @@
+/** A phone has no address bar, and no link opens the app. */
+export const LINKING = undefined;
