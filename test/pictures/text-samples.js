@@ -53,7 +53,7 @@ export const TICKET = [
     ['To', 'Porto Campanhã'],
     ['Departs', 'Friday 08:39'],
     ['Place', 'Coach 4, seat 52'],
-    ['Passenger', 'Alex Moreno'],
+    ['Fare', 'Adult, second class'],
     ['Booking code', 'QK7-2291'],
   ],
 ];
