@@ -25,3 +25,11 @@ export function themedStyles(describe) {
     return sheets[use(SchemeContext)];
   };
 }
+
+/** The bordered card that rows, sections and results sit on. */
+export const cardIn = (colours) => ({
+  borderRadius: RADIUS,
+  borderWidth: 1,
+  borderColor: colours.border,
+  backgroundColor: colours.card,
+});

@@ -36,5 +36,5 @@ const useStyles = themedStyles((colours) => ({
   header: { backgroundColor: colours.card, borderBottomWidth: 1, borderColor: colours.border },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   logo: { width: 30, height: 30, borderRadius: 15, marginLeft: PADDING - 4, marginRight: 4 },
-  title: { flex: 1, marginLeft: 4 },
+  title: { flex: 1, marginLeft: 4, marginRight: 8 },
 }));

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { PADDING, RADIUS, themedStyles } from '../../global/theme';
+import { cardIn, PADDING, themedStyles } from '../../global/theme';
 import Icon from './icon';
 import Text from './text';
 import Touchable from './touchable';
@@ -38,12 +38,7 @@ export default function Row({
 }
 
 const useStyles = themedStyles((colours) => ({
-  card: {
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.card,
-  },
+  card: cardIn(colours),
   line: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
   disc: {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { themedStyles } from '../../global/theme';
 import { useKeys } from '../../global/use-keys';
 import { photoLabel } from '../../global/wording';
+import { placeIn } from '../../scanner/editing/mapping';
 import EmptyState from '../basics/empty-state';
 import IconButton from '../basics/icon-button';
 import StoredImage from '../photos/stored-image';
@@ -11,9 +12,12 @@ import ZoomView from './zoom-view';
 // Beyond this, a phone decodes the picture at the size of its view instead of in full.
 const MOST_PIXELS_IN_FULL = 25e6;
 
+// Without a margin, a white page would run into the white bars around it.
+const MARGIN = 6;
+
 function fitted(photo, frame) {
-  const scale = Math.min(frame.width / photo.width, frame.height / photo.height);
-  return { width: photo.width * scale, height: photo.height * scale };
+  const { width, height } = placeIn(frame, photo, MARGIN).box;
+  return { width, height };
 }
 
 /** `onPrevious` and `onNext` are left out at the ends of the list. */

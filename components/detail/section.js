@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { PADDING, RADIUS, themedStyles, TOUCH } from '../../global/theme';
+import { cardIn, PADDING, themedStyles, TOUCH } from '../../global/theme';
 import Text from '../basics/text';
 
 export default function Section({ title, buttons, children }) {
@@ -18,12 +18,7 @@ export default function Section({ title, buttons, children }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  card: {
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.card,
-  },
+  card: cardIn(colours),
   top: {
     minHeight: TOUCH,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { useImports } from '../../global/imports';
-import { PADDING, RADIUS, themedStyles } from '../../global/theme';
+import { cardIn, PADDING, themedStyles } from '../../global/theme';
 import { summariseImport } from '../../photos/import';
 import IconButton from '../basics/icon-button';
 import Progress from '../basics/progress';
@@ -40,10 +40,7 @@ const useStyles = themedStyles((colours) => ({
   card: {
     marginHorizontal: PADDING,
     marginTop: 12,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.card,
+    ...cardIn(colours),
   },
   progress: { padding: 12 },
   report: { flexDirection: 'row', maxHeight: 180, borderColor: colours.strong },

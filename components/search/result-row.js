@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, themedStyles } from '../../global/theme';
+import { cardIn, themedStyles } from '../../global/theme';
 import { dateAndTime } from '../../global/wording';
 import Text from '../basics/text';
 import Touchable from '../basics/touchable';
@@ -44,10 +44,7 @@ const useStyles = themedStyles((colours) => ({
     gap: 12,
     padding: 8,
     marginBottom: 8,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.card,
+    ...cardIn(colours),
   },
   picture: {
     width: 72,
