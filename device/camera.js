@@ -4,7 +4,8 @@ import { Platform, StyleSheet } from 'react-native';
 import { onErrand } from './errands';
 import { discard } from './files';
 import { withImage } from './manipulator';
-import { pictureAt, squareOf } from './pixels';
+import { squareOf } from './picture-sizes';
+import { pictureAt } from './pixels';
 import { LARGEST_SIDE, PHOTOGRAPHIC } from './pixels-formats';
 
 const IS_ANDROID = Platform.OS === 'android';

@@ -2,7 +2,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { LARGEST_SIDE } from './pixels-formats';
 import { openBitmap } from './pixels.web';
-import { drawWithin, frameOf } from './workers/draw';
+import { drawnWithin, intoFrame } from './workers/canvas';
 
 const FINEST = { facingMode: 'environment', width: LARGEST_SIDE, height: LARGEST_SIDE * 0.75 };
 const FAULTS = { NotAllowedError: 'denied', NotFoundError: 'missing' };
@@ -28,7 +28,6 @@ const hasTorch = (video) => Boolean(trackOf(video)?.getCapabilities?.().torch);
 const nextFrame = (video) => new Promise((resolve) => video.requestVideoFrameCallback(resolve));
 
 function cameraOf(video) {
-  const canvas = new OffscreenCanvas(1, 1);
   const size = () => ({ width: video.videoWidth, height: video.videoHeight });
   return {
     shape: size(),
@@ -38,7 +37,7 @@ function cameraOf(video) {
       await nextFrame(video);
       return openBitmap(await createImageBitmap(video));
     },
-    sample: async (side) => frameOf(drawWithin(video, size(), side, canvas)),
+    sample: async (side) => intoFrame(drawnWithin(video, size(), side)),
   };
 }
 

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { newId } from './crypto';
 
 // Stored names are relative, because iOS moves the app's folder between versions.
 const photoFolder = () => new Directory(Paths.document, 'photos');
@@ -48,6 +49,20 @@ export function discard(uri) {
   try {
     remove(new File(uri));
   } catch {}
+}
+
+/** Returns the URI of a new temporary file, which the caller discards. */
+export async function writeTemporary(bytes, extension) {
+  const folder = new Directory(Paths.cache, TEMPORARY_FOLDERS.at(-1));
+  folder.create({ idempotent: true });
+  const file = new File(folder, `${newId()}.${extension}`);
+  try {
+    await file.write(bytes);
+  } catch (error) {
+    discard(file.uri);
+    throw error;
+  }
+  return file.uri;
 }
 
 /** Removes the temporary files made before `before`, except the URIs in `kept`. */

@@ -4,6 +4,8 @@ export const COPY_QUALITY = 0.92;
 
 const MAX_COPY_PIXELS = 50e6;
 
+export const squareOf = (side) => ({ width: side, height: side });
+
 export const scaled = ({ width, height }, scale) => ({
   width: Math.max(1, Math.round(width * Math.min(1, scale))),
   height: Math.max(1, Math.round(height * Math.min(1, scale))),

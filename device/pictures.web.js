@@ -2,7 +2,7 @@
 import { blobAt, discard, openStored } from './files.web';
 import { callWorker } from './worker-client.web';
 
-const pictures = callWorker('pictures');
+const pictures = callWorker('engines/pictures.worker.js');
 
 export async function makeThumbnail({ uri }) {
   const { blob, original } = await pictures('thumbnail', await blobAt(uri));

@@ -1,27 +1,16 @@
 import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
-import { Directory, File, Paths } from 'expo-file-system';
-import { newId } from './crypto';
-import { discard } from './files';
+import { discard, writeTemporary } from './files';
+import { flatten } from './flatten';
 import { withImage } from './manipulator';
+import { squareOf } from './picture-sizes';
 import { encodingOf, LARGEST_SIDE } from './pixels-formats';
-import { decodeFile, withSkia } from './skia';
-import { flatten } from './text-engine-flatten';
-
-export const squareOf = (side) => ({ width: side, height: side });
-
-/** The RGBA frame of a JPEG that the manipulator wrote. */
-export const readFrame = (uri) =>
-  withSkia(async (hold) => {
-    const image = await decodeFile(uri, hold);
-    const size = { width: image.width(), height: image.height() };
-    const layout = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-    return { ...size, data: hold(image.readPixels(0, 0, layout)) };
-  });
+import { decodeFile, frameOf, withSkia } from './skia';
 
 /** A temporary JPEG with its pixels, as `{ uri, frame }`. The file goes if it cannot be read. */
 export async function pictureAt(uri) {
   try {
-    return { uri, frame: await readFrame(uri) };
+    const frame = await withSkia(async (hold) => frameOf(await decodeFile(uri, hold), hold));
+    return { uri, frame };
   } catch (error) {
     discard(uri);
     throw error;
@@ -30,9 +19,7 @@ export async function pictureAt(uri) {
 
 /** An upright, opaque copy of an image file, as `{ uri, frame }`. The caller discards `uri`. */
 export const openPicture = (uri) =>
-  withImage(uri, { limit: squareOf(LARGEST_SIDE) }, (image) =>
-    flatten(image, { width: image.width, height: image.height }),
-  ).then(pictureAt);
+  withImage(uri, { limit: squareOf(LARGEST_SIDE) }, flatten).then(pictureAt);
 
 const encode = ({ data, width, height, channels }, { format, quality }) =>
   withSkia((hold) => {
@@ -47,15 +34,5 @@ const encode = ({ data, width, height, channels }, { format, quality }) =>
 export async function writePage(page) {
   const encoding = encodingOf(page);
   const bytes = await encode(page, encoding);
-  // One of the folders that are swept at launch.
-  const folder = new Directory(Paths.cache, 'Camera');
-  folder.create({ idempotent: true });
-  const file = new File(folder, `${newId()}.${encoding.extension}`);
-  try {
-    await file.write(bytes);
-  } catch (error) {
-    discard(file.uri);
-    throw error;
-  }
-  return { uri: file.uri, size: bytes.length };
+  return { uri: await writeTemporary(bytes, encoding.extension), size: bytes.length };
 }

@@ -3,7 +3,7 @@ import { transfer } from 'comlink';
 import { blobAt } from './files.web';
 import { callWorker } from './worker-client.web';
 
-const pixels = callWorker('pixels');
+const pixels = callWorker('engines/pixels.worker.js');
 
 const withUri = ({ blob, ...rest }) => ({ ...rest, uri: URL.createObjectURL(blob) });
 

@@ -1,4 +1,4 @@
-import { Skia } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { File } from 'expo-file-system';
 
 /**
@@ -23,4 +23,11 @@ export async function withSkia(job) {
 export async function decodeFile(uri, hold) {
   const data = hold(Skia.Data.fromBytes(await new File(uri).bytes()));
   return hold(Skia.Image.MakeImageFromEncoded(data));
+}
+
+/** A Skia image's RGBA pixels, as `{ data, width, height }`. */
+export function frameOf(image, hold) {
+  const size = { width: image.width(), height: image.height() };
+  const layout = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  return { ...size, data: hold(image.readPixels(0, 0, layout)) };
 }

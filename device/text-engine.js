@@ -2,7 +2,7 @@
 import { recognizeText } from 'expo-mlkit-ocr';
 import { discard } from './files';
 import { withImage } from './manipulator';
-import { AS_JPEG, flatten } from './text-engine-flatten';
+import { AS_JPEG, flatten } from './flatten';
 
 /** Neither ML Kit nor Vision promises to, so the caller tries other turns. */
 export const READS_TURNED_TEXT = false;
@@ -24,7 +24,8 @@ async function withCopy(uri, changes, job) {
  * browser's engine gives the rows' angle, in clockwise radians, and a confidence.
  */
 export async function openPicture(fileUri, size) {
-  const uri = await flatten(fileUri, size);
+  const exactly = { limit: size, edit: (context) => context.resize(size) };
+  const uri = await withImage(fileUri, exactly, flatten);
   return {
     async read({ x, y, width, height }, turn) {
       const edit = (context) =>

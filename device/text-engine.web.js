@@ -6,7 +6,7 @@ const IDLE_MS = 60_000;
 
 export const READS_TURNED_TEXT = true;
 
-const call = callWorker('text');
+const call = callWorker('engines/text.worker.js');
 let idleTimer;
 
 /** WebAssembly doesn't recover from a failed load or a crash, so any failure ends the worker. */

@@ -1,10 +1,10 @@
 import { wrap } from 'comlink';
 
 /**
- * Calls into `device/workers/<name>.worker.js`. The worker starts on first need, and again after a
+ * Calls into one of `device/workers/`, published at `url`. It starts on first need, and again after a
  * crash or `stop()`, both of which reject the calls that were waiting.
  */
-export function callWorker(name) {
+export function callWorker(url) {
   const waiting = new Set();
   let worker = null;
   let remote = null;
@@ -18,7 +18,6 @@ export function callWorker(name) {
 
   function call(method, ...args) {
     if (!worker) {
-      const url = new URL(`engines/${name}.worker.js`, document.baseURI);
       worker = new Worker(url, { type: 'module' });
       worker.onerror = (event) => stop(event.message ?? `${url} did not load`);
       remote = wrap(worker);

@@ -18,8 +18,13 @@ async function decodeHeif(blob) {
   }
 }
 
-/** An upright bitmap of an image file, which the caller closes. Chromium has no HEIC decoder. */
-export async function decodeBlob(blob, options) {
+/** Runs `job` on an upright bitmap of an image file. Chromium has no HEIC decoder. */
+export async function withBitmap(blob, job) {
   const head = String.fromCharCode(...new Uint8Array(await blob.slice(0, 32).arrayBuffer()));
-  return createImageBitmap(HEIF_BRANDS.test(head) ? await decodeHeif(blob) : blob, options);
+  const bitmap = await createImageBitmap(HEIF_BRANDS.test(head) ? await decodeHeif(blob) : blob);
+  try {
+    return await job(bitmap);
+  } finally {
+    bitmap.close();
+  }
 }

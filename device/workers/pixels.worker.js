@@ -1,23 +1,16 @@
 import { expose, transfer } from 'comlink';
 import { encodingOf, LARGEST_SIDE, PHOTOGRAPHIC } from '../pixels-formats';
-import { decodeBlob } from './decode';
-import { drawWithin, frameOf } from './draw';
+import { drawnWithin, frameOf, intoBlob, surface } from './canvas';
+import { withBitmap } from './decode';
 
 const OPAQUE = 0xff000000;
 const EACH_CHANNEL = 0x010101;
 
-/** Empties the canvas too, which would otherwise hold its pixels until it is collected. */
-async function drain(canvas, { format, quality }) {
-  const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
-  canvas.width = 0;
-  return blob;
-}
-
 async function openBitmap(bitmap) {
-  const canvas = drawWithin(bitmap, bitmap, LARGEST_SIDE);
+  const context = drawnWithin(bitmap, bitmap, LARGEST_SIDE);
   bitmap.close();
-  const frame = frameOf(canvas);
-  return transfer({ frame, blob: await drain(canvas, PHOTOGRAPHIC) }, [frame.data.buffer]);
+  const frame = frameOf(context);
+  return transfer({ frame, blob: await intoBlob(context, PHOTOGRAPHIC) }, [frame.data.buffer]);
 }
 
 function toImageData({ data, width, height, channels }) {
@@ -29,10 +22,10 @@ function toImageData({ data, width, height, channels }) {
 }
 
 async function encode(page) {
-  const canvas = new OffscreenCanvas(page.width, page.height);
-  canvas.getContext('2d', { willReadFrequently: true }).putImageData(toImageData(page), 0, 0);
-  const blob = await drain(canvas, encodingOf(page));
+  const context = surface(page);
+  context.putImageData(toImageData(page), 0, 0);
+  const blob = await intoBlob(context, encodingOf(page));
   return { blob, size: blob.size };
 }
 
-expose({ openBitmap, openFile: async (blob) => openBitmap(await decodeBlob(blob)), encode });
+expose({ openBitmap, openFile: (blob) => withBitmap(blob, openBitmap), encode });

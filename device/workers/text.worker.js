@@ -1,25 +1,21 @@
 // Reads text with the PaddleOCR models, off the page's thread, one open picture at a time.
 import { expose } from 'comlink';
-import { decodeBlob } from './decode';
+import { release } from './canvas';
+import { withBitmap } from './decode';
 import { loadModels } from './text/models';
-import { flatten, release } from './text/pixels';
+import { flatten } from './text/pixels';
 import { readRegion } from './text/read-region';
 
 let models;
 let picture;
 
 expose({
-  async open(fileUri, { width, height }) {
+  async open(fileUri, size) {
     models ??= await loadModels();
     const blob = await (await fetch(fileUri)).blob();
-    const bitmap = await decodeBlob(blob);
-    try {
-      picture = flatten(bitmap, width, height);
-    } finally {
-      bitmap.close();
-    }
+    picture = await withBitmap(blob, (bitmap) => flatten(bitmap, size));
   },
-  read: (region) => readRegion(models, picture, region),
+  read: (region) => readRegion(models, picture.canvas, region),
   close() {
     if (picture) release(picture);
     picture = null;

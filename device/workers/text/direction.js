@@ -15,7 +15,7 @@ async function runBackwards(frames, read) {
   let lead = 0;
   for (const frame of voters) {
     const sample = { ...frame, length: Math.min(frame.length, LONGEST_SAMPLE * frame.thickness) };
-    const [forwards, backwards] = [await read(sample), await read(turned(sample, 2))];
+    const [forwards, backwards] = await Promise.all([sample, turned(sample, 2)].map(read));
     lead += backwards.confidence - forwards.confidence;
     if (forwards.confidence > SURE && lead < -CLEAR_LEAD) return false;
   }

@@ -1,5 +1,6 @@
+import { surface } from '../canvas';
 import { area, smallestFrame } from './frames';
-import { surface, toPlanes } from './pixels';
+import { intoPlanes } from './pixels';
 
 const STRIDE = 32;
 const INK = 0.2;
@@ -53,12 +54,10 @@ export function framesInMap(map, width) {
 export async function findLines(models, picture, region, scale) {
   const [width, height] = [region.width * scale, region.height * scale];
   const padded = (side) => Math.ceil(side / STRIDE) * STRIDE;
-  const context = surface(padded(width), padded(height));
-  context.fillStyle = 'grey';
-  context.fillRect(0, 0, padded(width), padded(height));
+  const context = surface({ width: padded(width), height: padded(height) }, 'grey');
   context.drawImage(picture, region.x, region.y, region.width, region.height, 0, 0, width, height);
-  const map = await models.detect(toPlanes(context));
-  return framesInMap(map.data, padded(width)).map((frame) => ({
+  const map = await models.detect(intoPlanes(context));
+  return framesInMap(map, padded(width)).map((frame) => ({
     x: region.x + frame.x / scale,
     y: region.y + frame.y / scale,
     length: frame.length / scale,

@@ -1,34 +1,16 @@
-import { backdropFor, SAMPLE_SIDE } from '../../text-engine-backdrop';
+import { backdropFor, SAMPLE_SIDE } from '../../backdrop';
+import { squareOf } from '../../picture-sizes';
+import { drawn, intoFrame } from '../canvas';
 
-/** A drawing context held in ordinary memory, where reading pixels back is cheap. */
-export function surface(width, height) {
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  context.imageSmoothingQuality = 'high';
-  return context;
+/** An opaque surface of `size` that shows a bitmap. */
+export function flatten(bitmap, size) {
+  const sample = intoFrame(drawn(bitmap, squareOf(SAMPLE_SIDE)));
+  return drawn(bitmap, size, backdropFor(sample.data) ?? 'white');
 }
 
-/** Frees a canvas's pixels now. Left to the garbage collector, they pile up over a large import. */
-export function release(canvas) {
-  canvas.width = 0;
-}
-
-/** An opaque copy of a bitmap at the given size. */
-export function flatten(bitmap, width, height) {
-  const sample = surface(SAMPLE_SIDE, SAMPLE_SIDE);
-  sample.drawImage(bitmap, 0, 0, SAMPLE_SIDE, SAMPLE_SIDE);
-  const context = surface(width, height);
-  context.fillStyle =
-    backdropFor(sample.getImageData(0, 0, SAMPLE_SIDE, SAMPLE_SIDE).data) ?? 'white';
-  context.fillRect(0, 0, width, height);
-  context.drawImage(bitmap, 0, 0, width, height);
-  return context.canvas;
-}
-
-/** What the networks take: blue, green and red planes with values from -1 to 1. Uses up the context. */
-export function toPlanes(context) {
-  const { width, height } = context.canvas;
-  const { data } = context.getImageData(0, 0, width, height);
-  release(context.canvas);
+/** What the networks take: blue, green and red planes from -1 to 1. This releases the surface. */
+export function intoPlanes(context) {
+  const { data, width, height } = intoFrame(context);
   const area = width * height;
   const planes = new Float32Array(3 * area);
   for (let at = 0; at < area; at++) {

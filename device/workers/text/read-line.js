@@ -1,5 +1,5 @@
-import { surface, toPlanes } from './pixels';
-import { spell } from './spell';
+import { surface } from '../canvas';
+import { intoPlanes } from './pixels';
 
 const LINE_HEIGHT = 48;
 const LONGEST_LINE = 3200;
@@ -11,21 +11,23 @@ const STRETCH = 1.5;
 // A letter read with less confidence than this counts against a reading.
 const LETTER_COST = 0.7;
 
-/** Reads the text in a frame once, in the direction of the frame. */
-export async function glanceAtLine(models, picture, frame, stretch = 1) {
+function cutOut(picture, frame, stretch) {
   const scale = LINE_HEIGHT / frame.thickness;
   const width = Math.min(LONGEST_LINE, Math.ceil(frame.length * scale * stretch));
-  const context = surface(width + TAIL, LINE_HEIGHT);
-  context.fillStyle = 'grey';
-  context.fillRect(0, 0, width + TAIL, LINE_HEIGHT);
+  const context = surface({ width: width + TAIL, height: LINE_HEIGHT }, 'grey');
   context.rect(0, 0, width, LINE_HEIGHT);
   context.clip();
   context.translate(width / 2, LINE_HEIGHT / 2);
   context.scale(width / frame.length, scale);
   context.rotate(-frame.angle);
   context.drawImage(picture, -frame.x, -frame.y);
-  const output = await models.recognise(toPlanes(context));
-  return { ...spell(output.data, models), frame };
+  return intoPlanes(context);
+}
+
+/** Reads the text in a frame once, in the direction of the frame. */
+export async function glanceAtLine(models, picture, frame, stretch = 1) {
+  const reading = await models.withLineReader((read) => read(cutOut(picture, frame, stretch)));
+  return { ...reading, frame };
 }
 
 const merit = ({ text, confidence }) =>

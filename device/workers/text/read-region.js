@@ -41,9 +41,7 @@ export async function readRegion(models, picture, region) {
   const look = (scale) => findLines(models, picture, region, scale);
   const readAll = async (frames) => {
     const pointed = await pointAlongText(frames, (frame) => glanceAtLine(models, picture, frame));
-    const lines = [];
-    for (const frame of pointed) lines.push(await readLine(models, picture, frame));
-    return lines;
+    return Promise.all(pointed.map((frame) => readLine(models, picture, frame)));
   };
 
   let lines = await readAll(await findPrint(look, scaleFor));
