@@ -22,6 +22,12 @@ async function openStream() {
   return navigator.mediaDevices.getUserMedia({ video: { ...FINEST, resizeMode: 'none' } });
 }
 
+function stop(track) {
+  // Chromium keeps a stopped track for a while, and through its handler the whole captured picture.
+  track.onended = null;
+  track.stop();
+}
+
 const trackOf = (video) => video.srcObject?.getVideoTracks()[0];
 const hasTorch = (video) => Boolean(trackOf(video)?.getCapabilities?.().torch);
 
@@ -59,7 +65,7 @@ export function CameraPreview({ isTorchOn, onReady, onFault }) {
     return () => {
       isWanted = false;
       element.srcObject = null;
-      opening.then((stream) => stream?.getTracks().forEach((track) => track.stop()));
+      opening.then((stream) => stream?.getTracks().forEach(stop));
     };
   }, []);
 

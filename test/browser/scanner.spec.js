@@ -143,6 +143,27 @@ test('the camera stops in the background, after a capture and on leaving', async
   await expect.poll(held).toEqual({ temporaryFiles: 0, runningCameras: 0 });
 });
 
+test('a saved scan leaves none of its pixels in memory', async ({ app, page, scanner }) => {
+  const devtools = await page.context().newCDPSession(page);
+  async function bufferBytes() {
+    await devtools.send('HeapProfiler.collectGarbage');
+    return (await devtools.send('Runtime.getHeapUsage')).backingStorageSize;
+  }
+  const film = await letterFilm();
+  async function scan() {
+    await scanner.film(film);
+    await scanner.capture();
+    await scanner.apply();
+    await scanner.save();
+    await app.press('Back');
+  }
+  // React and the browser each keep hold of the last thing that was pressed.
+  await scan();
+  const before = await bufferBytes();
+  for (let count = 0; count < 3; count++) await scan();
+  await expect.poll(bufferBytes).toBeLessThan(before + 1.5 * SIZE.width * SIZE.height * 4);
+});
+
 test('every step is accessible and fits a small phone', async ({ app, scanner }) => {
   await app.page.setViewportSize({ width: 320, height: 568 });
   async function expectUsable(...buttons) {
