@@ -9,9 +9,15 @@ const MARK_COST = 40;
 // A mark's core is what reaches this share of its darkest pixel.
 const CORE_SHARE = 0.6;
 
+/** A header or footer printed to the paper's edge: as long as a side, of even depth, with letters cut out. */
+const isLetteredBand = ({ area, contact, holes, inset }, { shortSide }) =>
+  holes >= 8 && inset > 0.02 * shortSide && contact > shortSide && area > 0.7 * inset * contact;
+
 /** A sliver of desk or a fingertip: it runs along the paper's edge and never gets far from it. */
-function isDesk({ contact, inset }, { shortSide }) {
-  return inset < 0.08 * shortSide && contact > 0.025 * shortSide && contact > 1.5 * inset;
+function isDesk(mark, scale) {
+  const [{ contact, inset }, { shortSide }] = [mark, scale];
+  const hugsEdge = inset < 0.08 * shortSide && contact > 0.025 * shortSide && contact > 1.5 * inset;
+  return hugsEdge && !isLetteredBand(mark, scale);
 }
 
 function eachMark(marks, scale, visit) {
@@ -26,6 +32,9 @@ const voteOf = (mark, { step }) => Math.min(mark.crossings, 100 * step);
 
 /** How many times over a mark stands clear of the paper's grain. */
 const clearanceOf = (mark, { grain }) => mark.peak / (24 + 3.5 * grain);
+
+/** How sharp a mark's edges are for its darkness, where those of `print` are 1. */
+const crispnessOf = (mark, print) => mark.slope / mark.peak / (print.slope / print.peak);
 
 /** The typical `slope`, `peak` and stroke `width` of the page's strongest print. */
 function* strongestPrint(marks, scale) {
@@ -45,7 +54,7 @@ function* ordinaryPrint(marks, scale, strongest) {
   const votesBySlope = new Float64Array(512);
   let votes = 0;
   yield* eachMark(marks, scale, (mark) => {
-    const isCrisp = mark.slope / mark.peak > (0.8 * strongest.slope) / strongest.peak;
+    const isCrisp = crispnessOf(mark, strongest) > 0.8;
     const standsAlone = mark.peak > 0.75 * mark.rival;
     if (isCrisp && standsAlone && clearanceOf(mark, scale) > 1 && mark.area > 2 * scale.speck) {
       votesBySlope[Math.floor(mark.slope)] += voteOf(mark, scale);
@@ -56,6 +65,14 @@ function* ordinaryPrint(marks, scale, strongest) {
   for (let below = votesBySlope[0]; below < votes / 4;) below += votesBySlope[++quartile];
   const share = quartile ? Math.min(1, (1.25 * quartile) / strongest.slope) : 1;
   return { ...strongest, slope: strongest.slope * share, peak: strongest.peak * share };
+}
+
+/** Pale ink is as crisp as black. Beside heavier print it might be show-through, and stays grey. */
+function paleInkOpacityOf(mark, print, scale) {
+  const bulk = Math.min(1, mark.area / (2 * scale.speck)) ** 0.3;
+  const isInk =
+    ramp(crispnessOf(mark, print) * bulk, 0.8, 0.95) * ramp(clearanceOf(mark, scale), 1.3, 1.8);
+  return isInk * (0.48 + 0.52 * ramp(mark.peak / mark.rival, 0.85, 0.95));
 }
 
 /** From 0 for dirt to 1 for print. A doubtful mark is shown in grey, for the reader to judge. */
@@ -72,7 +89,9 @@ function opacityOf(mark, print, scale) {
   const isPenStroke = ramp(mark.wiriness * bulk(4 * scale.speck, 0.3), 0.76, 0.88);
   const isClear = ramp(clearanceOf(mark, scale) * bulk(scale.speck / 2, 0.3), 0.75, 1.15);
   const hasEdge = ramp(mark.slope, 8, 16);
-  return Math.max(isLikePrint, isPenStroke) * isClear * hasEdge;
+  return (
+    Math.max(isLikePrint, isPenStroke, paleInkOpacityOf(mark, print, scale)) * isClear * hasEdge
+  );
 }
 
 /** A word on a tint or a stain is one soft mark with it, but a few steep edges betray the word. */

@@ -8,12 +8,13 @@ export const CROSSING_SLOPES = 2;
 export const SLOPES = 3;
 export const DARKNESSES = 4;
 export const CONTACT = 5;
+export const HOLES = 6;
 // ... and these keep the larger value.
-export const PEAK = 6;
-export const RIVAL = 7;
-export const INSET = 8;
-export const STEEPEST = 9;
-export const FIELDS = 10;
+export const PEAK = 7;
+export const RIVAL = 8;
+export const INSET = 9;
+export const STEEPEST = 10;
+export const FIELDS = 11;
 
 export function noMarks() {
   return { count: 0, parents: new Int32Array(1024), table: new Float32Array(1024 * FIELDS) };
@@ -61,6 +62,7 @@ export function describe({ parents, table }, mark) {
   if (parents[mark] !== mark || crossings === 0) return null;
   return {
     area: table[at + AREA],
+    holes: table[at + HOLES],
     // How often a row of pixels enters or leaves the ink, and how steeply.
     crossings,
     slope: Math.sqrt(table[at + CROSSING_SLOPES] / crossings),

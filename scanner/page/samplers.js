@@ -2,14 +2,15 @@
 // Each pixel blends four taps `gap` apart. A gap of 1 is bilinear sampling; a wider one also
 // averages, so that a reduced page does not shimmer. The caller keeps every tap inside the frame.
 
-// Grey is two parts green to one of red. Blue adds little to lightness, and most of the noise.
-const RED_SHARE = 1 / 3;
+// Grey is green, darkened by any lack of red, so that orange and pale blue ink both show. Blue is
+// left out: it holds most of the noise, and would blacken a yellow highlighter.
+const RED_SHARE = 1 / 2;
 
 export function greySampler({ data, width }, gap) {
   return {
     channels: 1,
     Pixels: Uint8ClampedArray,
-    pack: (red, green) => green + (red - green) * RED_SHARE,
+    pack: (red, green) => green + Math.min(0, red - green) * RED_SHARE,
     fill(page, at, count, x, y, dx, dy) {
       const bytes = data;
       const stride = width * 4;
@@ -28,7 +29,8 @@ export function greySampler({ data, width }, gap) {
         const top = green + (bytes[upper + right] - green) * across;
         const bottom = greenBelow + (bytes[lower + right] - greenBelow) * across;
         // Cameras record detail in green and hue coarsely, so one tap of red is enough.
-        page[at] = top + (bottom - top) * (y - row) + (bytes[red] - green) * redShare;
+        const redness = bytes[red] - green;
+        page[at] = top + (bottom - top) * (y - row) + (redness < 0 ? redness * redShare : 0);
       }
     },
   };

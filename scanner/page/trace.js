@@ -8,6 +8,7 @@ import {
   CROSSINGS,
   DARKNESSES,
   FIELDS,
+  HOLES,
   INSET,
   merge,
   noMarks,
@@ -31,6 +32,7 @@ function joinAbove(job, start, end) {
     const touched = wholeOf(marks, above[run + 2]);
     if (mark < 0) mark = touched;
     else if (touched !== mark) merge(marks, mark, touched);
+    else marks.table[mark * FIELDS + HOLES]++;
   }
   return mark < 0 ? addMark(marks) : mark;
 }

@@ -1,6 +1,10 @@
+import sharp from 'sharp';
 import { finishWhole } from '../../bench/finish/whole-frame';
-import { toSharp } from '../../bench/support/frames';
+import { readFrame, toSharp } from '../../bench/support/frames';
 import { mean } from '../../bench/support/report';
+import { fullFrame } from '../../scanner/geometry';
+import { finishPage } from '../../scanner/page';
+import { runToEnd } from '../../scanner/slices';
 import { drawPage, inkScore, PRINTED_KINDS } from '../pictures/pages';
 import { withShadow } from '../pictures/pages-camera';
 
@@ -108,4 +112,62 @@ describe('a large area', () => {
     expect(Math.min(...row(328))).toBe(255);
     expect(Math.min(...row(350))).toBe(0);
   });
+});
+
+describe('beside black print', () => {
+  const lettered = (top, ground, ink) =>
+    `<rect y="${top}" width="1000" height="64" fill="${ground}"/>` +
+    [...Array(12).keys()]
+      .map(
+        (at) =>
+          `<circle cx="${100 + 50 * at}" cy="${top + 32}" r="12" fill="none" stroke="${ink}" stroke-width="5"/>`,
+      )
+      .join('');
+
+  /** Scans a page with such a row at `top`: the greys across each ring's stroke, and of the ground. */
+  async function greysOfRow(top, ground, ink) {
+    const body = [400, 480, 560, 640, 720].map((y) => lettered(y, 'none', 'black')).join('');
+    const inset =
+      top === 0 ? '' : '<path d="M0 0V1400M1000 0V1400" stroke="#eee" stroke-width="99"/>';
+    const svg = `<svg width="1100" height="1500" viewBox="-50 -50 1100 1500">
+      <rect width="1000" height="1400" fill="#eee"/>${body}${lettered(top, ground, ink)}${inset}</svg>`;
+    const picture = sharp(Buffer.from(svg)).flatten({ background: '#555' }).blur(0.7).png();
+    const corners = fullFrame(1000, 1400).map(([x, y]) => [x + 50, y + 50]);
+    const page = runToEnd(finishPage(await readFrame(await picture.toBuffer()), corners));
+    const row = page.data.subarray((top + 30) * page.width);
+    const strokes = [...Array(12).keys()].map((at) => row.subarray(80 + 50 * at, 94 + 50 * at));
+    return { strokes, ground: row[850] };
+  }
+
+  test.each([
+    ['a blue bar', 150, '#58c'],
+    ['an orange bar', 150, '#f93'],
+    ["a band along the paper's edge", 0, '#123'],
+  ])('white lettering on %s stays white on dark', async (_, top, colour) => {
+    const { strokes, ground } = await greysOfRow(top, colour, 'white');
+    expect(ground).toBeLessThan(140);
+    for (const stroke of strokes) expect(Math.max(...stroke)).toBe(255);
+  });
+
+  test.each([
+    ['orange ink', 'none', '#f90'],
+    ['pale blue ink', 'none', '#8cf'],
+    ['highlighted print', '#fe3', 'black'],
+  ])('%s stays dark on white', async (_, paper, ink) => {
+    const { strokes, ground } = await greysOfRow(150, paper, ink);
+    expect(ground).toBe(255);
+    for (const stroke of strokes) expect(Math.min(...stroke)).toBeLessThan(60);
+  });
+});
+
+test('a wedge of desk inside the crop is erased', () => {
+  const desk = { left: 0, top: 0, right: SIZE.width, bottom: 50 };
+  const frame = paperWith(desk, () => 50);
+  const corners = [
+    [20, 20],
+    [880, 50],
+    [880, 680],
+    [20, 680],
+  ];
+  expect(mean(runToEnd(finishPage(frame, corners)).data)).toBeGreaterThan(254.9);
 });
