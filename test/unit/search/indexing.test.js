@@ -81,6 +81,7 @@ describe('the database file', () => {
     // A sure way to leave stray copies, which are otherwise rare.
     await database.read((sql) => sql.script('PRAGMA secure_delete = OFF'));
     await addAndDropSecrets(database, file);
+    await scrubDeletedWords(database, readFileSync(file).length - 1);
     expect(secretsIn(file)).not.toEqual([]);
 
     await scrubDeletedWords(database);
