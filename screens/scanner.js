@@ -15,7 +15,9 @@ export default function Scanner({ navigation }) {
   const isCovered = useIsCovered();
   const torch = { isOn: isTorchOn, toggle: () => setTorchOn(!isTorchOn) };
   const editing = { draft, onChange: change, onRetake: retake };
-  const showPhoto = (seq) => navigation.replace('Photo', { scope: OPEN_PHOTOS, seq });
+  // A browser's back button can close the scanner while it saves.
+  const showPhoto = (seq) =>
+    navigation.isFocused() && navigation.replace('Photo', { scope: OPEN_PHOTOS, seq });
 
   return (
     <SchemeContext value="dark">

@@ -109,6 +109,19 @@ test("the browser's back button does not pass the lock", async ({ app, page, sit
   await expect(app.text('Enter passcode')).toBeVisible();
 });
 
+test("the browser's forward button does not reopen the Locked folder", async ({ app, page }) => {
+  await app.press('Locked folder');
+  await app.choosePasscode('1234');
+  await app.press('Locked folder');
+  await app.enterCode('1234');
+  await expect(app.text('No locked photos')).toBeVisible();
+  await page.goBack();
+  await expect(app.text('No photos yet')).toBeVisible();
+  await page.goForward();
+  await expect(app.text('Enter passcode')).toBeVisible();
+  await expect(page.getByText('No locked photos')).toHaveCount(0);
+});
+
 test('changing the passcode and turning the lock off need the current one', async ({
   app,
   page,
