@@ -1,6 +1,6 @@
 import { freeBytes } from '../device/files';
 
-export const NOT_ENOUGH_SPACE = 'Not enough space';
+const NOT_ENOUGH_SPACE = 'Not enough space';
 
 // Kept free so that the database can still record a deletion.
 const RESERVED_BYTES = 8 * 2 ** 20;

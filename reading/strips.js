@@ -52,7 +52,7 @@ function sharedArea(a, b) {
 const covers = (big, small) => sharedArea(big, small) > 0.7 * area(small);
 
 /** Joins the lines of successive strips. Of a line seen twice, the more complete sight stays. */
-export function mergeStrips(strips) {
+function mergeStrips(strips) {
   return strips.flatMap((lines, index) => {
     const [before = [], after = []] = [strips[index - 1], strips[index + 1]];
     return lines.filter(

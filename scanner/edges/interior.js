@@ -5,7 +5,7 @@ const ROW_STEP = 5;
 const COLUMN_STEP = 2;
 
 export const AREA = { count: 0, light: 1, lightSquared: 2, ink: 3, edges: 4, colour: 5 };
-export const AREA_CHANNELS = 6;
+const AREA_CHANNELS = 6;
 
 /** Running sums of each channel along every few rows of the thumbnail. */
 export function rowSumsOf({ width, height, grey, light, warm, green, white }, { strength }) {

@@ -8,7 +8,7 @@ export const cameraFlags = (film) => [
   `--use-file-for-fake-video-capture=${film}`,
 ];
 
-export const CORNERS = ['Top left', 'Top right', 'Bottom right', 'Bottom left'].map(
+const CORNERS = ['Top left', 'Top right', 'Bottom right', 'Bottom left'].map(
   (name) => `${name} corner`,
 );
 

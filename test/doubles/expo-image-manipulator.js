@@ -3,8 +3,6 @@ import sharp from 'sharp';
 import { File } from './expo-file-system';
 import { newCacheUri, phone } from './phone';
 
-export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
-
 const open = ({ data, width, height }) => sharp(data, { raw: { width, height, channels: 4 } });
 
 async function render(pipeline) {
