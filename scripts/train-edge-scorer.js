@@ -1,5 +1,5 @@
 // Trains the outline scorer on generated scenes alone, and rewrites its weights.
-// Usage: npx jiti scripts/train-edge-scorer.js [SCENES]
+// Usage: npm run train:edge-scorer -- [SCENES]
 
 import { writeFileSync } from 'node:fs';
 import { drawScene } from '../test/pictures/scene';
