@@ -6,6 +6,7 @@ import { photoLabel } from '../../global/wording';
 import { placeIn } from '../../scanner/editing/mapping';
 import EmptyState from '../basics/empty-state';
 import IconButton from '../basics/icon-button';
+import Spinner from '../basics/spinner';
 import StoredImage from '../photos/stored-image';
 import ZoomView from './zoom-view';
 
@@ -46,6 +47,7 @@ export default function PhotoViewer({ photo, onPrevious, onNext }) {
             label={photoLabel(photo)}
             contentFit="contain"
             allowDownscaling={photo.width * photo.height > MOST_PIXELS_IN_FULL}
+            whenOpening={<Spinner label="Opening the photo" />}
             whenMissing={
               <EmptyState icon="image-broken-variant" title="The image file is missing" />
             }

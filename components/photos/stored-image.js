@@ -21,7 +21,7 @@ function useDisplayUri(name) {
 }
 
 /** A library file filling its parent, on paper so that dark text on a transparent ground shows. */
-export default function StoredImage({ name, label = '', whenMissing, ...props }) {
+export default function StoredImage({ name, label = '', whenOpening, whenMissing, ...props }) {
   const styles = useStyles();
   const { uri, isMissing, onError } = useDisplayUri(name);
   const [loadedUri, setLoadedUri] = useState(null);
@@ -30,7 +30,7 @@ export default function StoredImage({ name, label = '', whenMissing, ...props })
       <View style={styles.missing}>{whenMissing ?? <Icon name="image-broken-variant" />}</View>
     );
   }
-  if (!uri) return null;
+  if (!uri) return whenOpening;
   return (
     <Image
       source={{ uri }}

@@ -3,9 +3,9 @@ import { useNotify } from '../../global/notices';
 import { useCameraAccess } from '../../global/scanner/use-camera-access';
 import { useTask } from '../../global/use-task';
 import { choosePicture } from '../../photos/scan';
+import Spinner from '../basics/spinner';
 import CameraFault from './camera-fault';
 import LiveCamera from './live-camera';
-import Spinner from './spinner';
 import Step from './step';
 
 // A camera that keeps stalling on samples is left in peace for the capture.
