@@ -1,9 +1,9 @@
 import { saveSearchCopies, selectSourceTexts } from '../storage/search-copies';
-import { restoreEszett, searchCopy } from './words';
+import { restoreMisread, searchCopy } from './words';
 
 /** The normalised copies of a `photoTexts` row. */
 export function searchCopies({ note, link, ocrText }) {
-  const readings = [...new Set([ocrText, restoreEszett(ocrText)])];
+  const readings = [...new Set([ocrText, restoreMisread(ocrText)])];
   return {
     note: searchCopy(note),
     link: searchCopy(link ?? ''),

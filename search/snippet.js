@@ -1,5 +1,5 @@
 import { highlighter } from './highlight';
-import { restoreEszett } from './words';
+import { restoreMisread } from './words';
 
 const LENGTH = 90;
 const LEAD_IN = 24;
@@ -41,6 +41,6 @@ export function snippetMaker(tokens) {
   const rangesIn = highlighter(tokens, LENGTH);
   return (text) => {
     const ranges = rangesIn(text);
-    return toParts(text, ranges.length > 0 ? ranges : rangesIn(restoreEszett(text)));
+    return toParts(text, ranges.length > 0 ? ranges : rangesIn(restoreMisread(text)));
   };
 }

@@ -14,12 +14,14 @@ const COMPOUNDS = new RegExp(`${LETTER}+(?:${JOINER}${LETTER}+)*`, 'g');
 const JOINED_LENGTH = 32;
 // The text engines know no ß and read it as a capital B.
 const MISREAD_ESZETT = /([A-Za-zÄÖÜäöü][aeiouäöü])B(?![A-Z])/g;
+// A zero between letters, as in INV0ICE, is likely an O.
+const MISREAD_O = /(?<=[a-z]0?)0(?=0?[a-z])/gi;
 
 export const wordsIn = (folded) => folded.match(WORDS) ?? [];
 export const compoundsIn = (folded) => folded.match(COMPOUNDS) ?? [];
 
 /** Recognised text as it may have been printed. Its length stays the same. */
-export const restoreEszett = (text) => text.replace(MISREAD_ESZETT, '$1ß');
+export const restoreMisread = (text) => text.replace(MISREAD_ESZETT, '$1ß').replace(MISREAD_O, 'O');
 
 /** Every word follows a space, so finding a phrase in a copy finds the start of a word. */
 export const toPhrase = (words) => words.map((word) => ` ${word}`).join('');

@@ -7,9 +7,8 @@ import { emptyLibrary, findAll, libraryOf, photoWith } from './library';
 import { referenceSearch } from './reference';
 
 // Few pieces, so that queries often match and often nearly do.
-const WORDS = 'a ab abc B é e\u0301 ß ss StraBe 1 12 50 東 京 ж 🎂 𐌰 abcdefgh abcdefghij'.split(
-  ' ',
-);
+const WORDS =
+  'a ab abc B é e\u0301 ß ss StraBe b0a boa 0 1 12 50 東 京 ж 🎂 𐌰 abcdefgh abcdefghij'.split(' ');
 const GAPS = [
   ' ',
   ' ',

@@ -37,12 +37,14 @@ const holds = (words, spellings) =>
   spellings.some((wanted) => words.some((_, start) => standsAt(words, start, wanted)));
 
 function fieldsOf(photo, tags) {
-  const withEszett = photo.ocrText.replace(/(?<=[A-Za-zÄÖÜäöü][aeiouäöü])B(?![A-Z])/g, 'ß');
+  const asPrinted = photo.ocrText
+    .replace(/(?<=[A-Za-zÄÖÜäöü][aeiouäöü])B(?![A-Z])/g, 'ß')
+    .replace(/(?<=[A-Za-z])0{1,2}(?=[A-Za-z])/g, (zeros) => 'o'.repeat(zeros.length));
   return Object.entries({
     tag: tags.filter((tag) => photo.tagIds.includes(tag.id)).map((tag) => tag.name),
     note: [photo.note],
     link: [photo.link ?? ''],
-    text: [photo.ocrText, withEszett],
+    text: [photo.ocrText, asPrinted],
   }).map(([field, texts]) => ({ field, texts: texts.map(readWords) }));
 }
 
