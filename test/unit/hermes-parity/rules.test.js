@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { runInHermes } from '../../support/hermes';
 import applyRules from './rules';
 
+jest.mock('expo-crypto', () => ({}));
 jest.mock('expo-file-system', () => ({}));
 
 // Letters that every Unicode version on a supported phone knows.
