@@ -3,7 +3,8 @@ import { newId } from './crypto';
 
 // Stored names are relative, because iOS moves the app's folder between versions.
 const photoFolder = () => new Directory(Paths.document, 'photos');
-const TEMPORARY_FOLDERS = ['ImagePicker', 'ImageManipulator', 'Camera'];
+const CAMERA_FOLDER = 'Camera';
+const TEMPORARY_FOLDERS = ['ImagePicker', 'ImageManipulator', CAMERA_FOLDER];
 
 function remove(entry) {
   if (entry.exists) entry.delete();
@@ -53,7 +54,7 @@ export function discard(uri) {
 
 /** Returns the URI of a new temporary file, which the caller discards. */
 export async function writeTemporary(bytes, extension) {
-  const folder = new Directory(Paths.cache, TEMPORARY_FOLDERS.at(-1));
+  const folder = new Directory(Paths.cache, CAMERA_FOLDER);
   folder.create({ idempotent: true });
   const file = new File(folder, `${newId()}.${extension}`);
   try {

@@ -33,6 +33,9 @@ const voteOf = (mark, { step }) => Math.min(mark.crossings, 100 * step);
 /** How many times over a mark stands clear of the paper's grain. */
 const clearanceOf = (mark, { grain }) => mark.peak / (24 + 3.5 * grain);
 
+/** A discount for a mark smaller than `area`, gentler for a lower `power`. */
+const bulkOf = (mark, area, power) => Math.min(1, mark.area / area) ** power;
+
 /** How sharp a mark's edges are for its darkness, where those of `print` are 1. */
 const crispnessOf = (mark, print) => mark.slope / mark.peak / (print.slope / print.peak);
 
@@ -69,7 +72,7 @@ function* ordinaryPrint(marks, scale, strongest) {
 
 /** Pale ink is as crisp as black. Beside heavier print it might be show-through, and stays grey. */
 function paleInkOpacityOf(mark, print, scale) {
-  const bulk = Math.min(1, mark.area / (2 * scale.speck)) ** 0.3;
+  const bulk = bulkOf(mark, 2 * scale.speck, 0.3);
   const isInk =
     ramp(crispnessOf(mark, print) * bulk, 0.8, 0.95) * ramp(clearanceOf(mark, scale), 1.3, 1.8);
   return isInk * (0.48 + 0.52 * ramp(mark.peak / mark.rival, 0.85, 0.95));
@@ -77,17 +80,16 @@ function paleInkOpacityOf(mark, print, scale) {
 
 /** From 0 for dirt to 1 for print. A doubtful mark is shown in grey, for the reader to judge. */
 function opacityOf(mark, print, scale) {
-  const bulk = (area, power) => Math.min(1, mark.area / area) ** power;
   const likeness =
     (mark.slope / print.slope) ** 0.6 *
     (mark.peak / print.peak) ** 0.4 *
-    bulk(0.6 * print.width ** 2, 0.2);
+    bulkOf(mark, 0.6 * print.width ** 2, 0.2);
   // Fine print is drawn gently, so keeping a doubtful mark there does little harm.
   const standard = 0.66 - 0.36 * scale.fineness;
   const isLikePrint =
     (ramp(likeness, standard - 0.26, standard) + ramp(likeness, standard, standard + 0.08)) / 2;
-  const isPenStroke = ramp(mark.wiriness * bulk(4 * scale.speck, 0.3), 0.76, 0.88);
-  const isClear = ramp(clearanceOf(mark, scale) * bulk(scale.speck / 2, 0.3), 0.75, 1.15);
+  const isPenStroke = ramp(mark.wiriness * bulkOf(mark, 4 * scale.speck, 0.3), 0.76, 0.88);
+  const isClear = ramp(clearanceOf(mark, scale) * bulkOf(mark, scale.speck / 2, 0.3), 0.75, 1.15);
   const hasEdge = ramp(mark.slope, 8, 16);
   return (
     Math.max(isLikePrint, isPenStroke, paleInkOpacityOf(mark, print, scale)) * isClear * hasEdge

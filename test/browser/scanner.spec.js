@@ -157,7 +157,7 @@ test('a saved scan leaves none of its pixels in memory', async ({ app, page, sca
     await scanner.save();
     await app.press('Back');
   }
-  // React and the browser each keep hold of the last thing that was pressed.
+  // The first scan pays for whatever is set up only once.
   await scan();
   const before = await bufferBytes();
   for (let count = 0; count < 3; count++) await scan();
